@@ -1,0 +1,1 @@
+export const playlist = {} as const;
