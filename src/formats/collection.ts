@@ -59,4 +59,14 @@ export interface Collection {
   tracks: IncomingTrack[];
   playlists: IncomingPlaylist[];
   histories: IncomingHistory[];
+  /** How many entries were left out for having neither a title nor a path. */
+  skipped?: number;
+}
+
+/** A track as the writers take it: its genre is a name. */
+export type OutgoingTrack = Pick<IncomingTrack, AdjustedField>;
+
+export interface OutgoingList {
+  name: string;
+  tracks: readonly OutgoingTrack[];
 }

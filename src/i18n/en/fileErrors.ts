@@ -1,1 +1,19 @@
-export const fileErrors = {} as const;
+export const fileErrors = {
+  empty: 'This file is empty. If it is in cloud storage, download it first.',
+  unsupported: 'Unsupported file',
+  workbook: 'This is a workbook or a ZIP archive. Save the sheet as CSV, or unzip the files first.',
+  database: 'This is a program’s own database. Export the library or a playlist from it instead.',
+  tooLarge: 'This file is over {{megabytes, number}} MB. Export the library in smaller parts.',
+  tooDeep: 'This file is nested more than {{depth, number}} levels deep, which no export is.',
+  tooManyTracks: 'This file has over {{tracks, number}} tracks. Export it in smaller parts.',
+  noTracks: 'There are no tracks in this file.',
+  truncated: 'This file is cut short. Export or copy it again.',
+  brokenXml: 'The XML is damaged. Export the file again.',
+  openQuote: 'A quotation mark is never closed. The file may be cut short.',
+  brokenJson: 'The JSON is damaged. Export the file again.',
+  schema: 'This is not a valid Blendline export.',
+  newerVersion: 'This file comes from a newer version of Blendline. Update the app to import it.',
+  atLine: 'Line {{line, number}}: {{message}}',
+  atField: '{{message}} Check {{field}}.',
+  atFieldWithDetail: '{{message}} Check {{field}}: {{detail}}',
+} as const;
