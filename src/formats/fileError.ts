@@ -10,6 +10,7 @@ export type FileErrorCode =
   | 'truncated'
   | 'brokenXml'
   | 'openQuote'
+  | 'extraCells'
   | 'brokenJson'
   | 'schema'
   | 'newerVersion';

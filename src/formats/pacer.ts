@@ -1,6 +1,10 @@
-import type { ReadOptions } from './reading';
-
 const SLICE_MS = 50;
+
+export interface Progress {
+  signal?: AbortSignal;
+  /** Called with a fraction from 0 to 1 while long work goes on. */
+  onProgress?: (fraction: number) => void;
+}
 
 export type Pacer = (fraction: number) => Promise<void>;
 
@@ -8,7 +12,7 @@ export type Pacer = (fraction: number) => Promise<void>;
  * Long work awaits its pacer often. Once per slice of time it reports progress and lets the
  * screen paint, and it throws as soon as the work is cancelled.
  */
-export function createPacer({ signal, onProgress }: Omit<ReadOptions, 'answers'>): Pacer {
+export function createPacer({ signal, onProgress }: Progress): Pacer {
   let sliceStart = performance.now();
   return async (fraction) => {
     if (performance.now() - sliceStart >= SLICE_MS) {

@@ -1,5 +1,6 @@
 import type { Timestamp } from '@/domain/time';
 import type { Collection } from './collection';
+import type { Pacer, Progress } from './pacer';
 
 export type FileFormat =
   'audio' | 'rekordbox' | 'traktor' | 'virtualDj' | 'serato' | 'm3u' | 'cue' | 'table';
@@ -37,11 +38,17 @@ export interface Answers {
   dateOrder?: DateOrder;
 }
 
-export interface ReadOptions {
+export interface ReadOptions extends Progress {
   answers?: Answers;
-  signal?: AbortSignal;
-  /** Called with a fraction from 0 to 1 while a large file is read. */
-  onProgress?: (fraction: number) => void;
+}
+
+/** What each reader of a text format is handed. */
+export interface TextFile {
+  /** Without its extension. */
+  name: string;
+  text: string;
+  answers: Answers;
+  pace: Pacer;
 }
 
 export type ReadResult =

@@ -10,6 +10,8 @@ export const fileErrors = {
   truncated: 'This file is cut short. Export or copy it again.',
   brokenXml: 'The XML is damaged. Export the file again.',
   openQuote: 'A quotation mark is never closed. The file may be cut short.',
+  extraCells:
+    'This row has more cells than the header. Put quotation marks around any value with a separator in it.',
   brokenJson: 'The JSON is damaged. Export the file again.',
   schema: 'This is not a valid Blendline export.',
   newerVersion: 'This file comes from a newer version of Blendline. Update the app to import it.',

@@ -1,0 +1,50 @@
+import { forEachLine } from '../lines';
+import type { TextFile } from '../reading';
+import { addRow, type Row } from './rows';
+
+const RULE = /^-{10,}\s*$/;
+// What a spreadsheet makes of a cell with a comma or a quote when it saves the file again.
+const REQUOTED = /^"(?=.*(?:,|"").*"$)((?:[^"]|"")*)"$/;
+const LONGEST_LINE = 8192;
+
+export function isRekordboxText(lines: readonly string[]): boolean {
+  return /^#\t/.test(lines[0] ?? '') && /^\d+\t/.test(lines[1] ?? '');
+}
+
+function unquote(cell: string): string {
+  return REQUOTED.exec(cell.slice(0, LONGEST_LINE))?.[1]?.replaceAll('""', '"') ?? cell;
+}
+
+/** rekordbox quotes nothing, not even a comment with a line break in it. */
+export async function rekordboxRows(file: TextFile): Promise<Row[]> {
+  const rows: Row[] = [];
+  await forEachLine(file, (line) => {
+    const cells = line.split('\t').map(unquote);
+    const last = rows.at(-1)?.cells ?? [];
+    const width = rows[0]?.cells.length ?? 0;
+    const continues = !/^\d+\t/.test(line) && last.length + cells.length - 1 <= width;
+    if (rows.length < 2 || !continues) return addRow(rows, cells);
+    const [rest, ...others] = cells.map((cell) => cell.trim());
+    last.push(`${last.pop()}\n${rest}`, ...others);
+  });
+  return rows;
+}
+
+export function isFixedWidth(lines: readonly string[]): boolean {
+  return / {2}/.test(lines[0] ?? '') && RULE.test(lines[1] ?? '');
+}
+
+/** Serato's text export: each column begins where its heading does, counted in characters. */
+export async function fixedWidthRows(file: TextFile): Promise<Row[]> {
+  const rows: Row[] = [];
+  let starts: number[] | undefined;
+  await forEachLine(file, (text) => {
+    const line = text.slice(0, LONGEST_LINE);
+    if (RULE.test(line)) return;
+    starts ??= Array.from(line.matchAll(/\S+(?: \S+)*/g), ({ index }) => index);
+    const characters = Array.from(line);
+    const cells = starts.map((start, at, all) => characters.slice(start, all[at + 1]).join(''));
+    addRow(rows, cells);
+  });
+  return rows;
+}
