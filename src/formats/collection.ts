@@ -38,6 +38,8 @@ export interface IncomingPlaylist {
   sourceKey: string;
   /** Places in `Collection.tracks`. */
   tracks: number[];
+  /** A list that the program keeps for itself, such as Traktor's loops. */
+  builtIn?: boolean;
   /** The file cannot say whether this is a playlist or a night's history. */
   maybeHistory?: boolean;
   /** The night that it was, should it be a history and its name hold a date. */

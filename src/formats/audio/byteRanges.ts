@@ -10,7 +10,7 @@ const LARGEST_WINDOW = 1024 * 1024;
 const NOTHING: Uint8Array = new Uint8Array();
 
 export function inMemory(bytes: Uint8Array): ByteRanges {
-  return { size: bytes.length, read: async (at, length) => bytes.subarray(at, at + length) };
+  return buffered({ size: bytes.length, read: async (at, size) => bytes.subarray(at, at + size) });
 }
 
 /**

@@ -7,6 +7,7 @@ const HEADER_BYTES = 10;
 const UNSYNCHRONISED = 0x80;
 const EXTENDED_HEADER = 0x40;
 const FOOTER = 0x10;
+const MOST_TAGS_IN_A_ROW = 8;
 
 // iTunes has written three-letter ids, padded, in tags that call for four.
 const FRAME_ID = /^[A-Z][A-Z\d]{2}[A-Z\d \0]?$/;
@@ -72,22 +73,15 @@ function unwrap({ version, tagFlags }: Frames, flags: number, data: Uint8Array):
   return (unsynchronised ? resynchronise(data) : data).subarray(extraBytes);
 }
 
-async function readFrames(frames: Frames): Promise<Tag> {
-  const { file, start, end, version, tagFlags } = frames;
-  // Before 2.4, frame sizes count the bytes as they were before unsynchronisation.
-  if (version < 4 && tagFlags & UNSYNCHRONISED) {
-    const plain = inMemory(resynchronise(await file.read(start, end - start)));
-    const flags = tagFlags & ~UNSYNCHRONISED;
-    return readFrames({ file: plain, start: 0, end: plain.size, version, tagFlags: flags });
-  }
-
+async function walkFrames(frames: Frames): Promise<Tag> {
+  const { file, end, version } = frames;
   const tag: Tag = new Map();
   const [idBytes, headerBytes] = version === 2 ? [3, 6] : [4, HEADER_BYTES];
   for (let at = await firstFrame(frames); at + headerBytes <= end;) {
     const header = await file.read(at, headerBytes);
-    const paddedId = codeAt(header, 0, idBytes);
-    if (!FRAME_ID.test(paddedId)) break;
-    const id = paddedId.replace(/[ \0]$/, '');
+    const id = codeAt(header, 0, idBytes).replace(/[ \0]$/, '');
+    // Taggers also invent frames, such as `Date`.
+    if (!FRAME_ID.test(id.toUpperCase())) break;
     at += headerBytes;
     const size = Math.min(await frameSize(frames, header, at), end - at);
     if (isWantedFrame(id)) {
@@ -99,19 +93,35 @@ async function readFrames(frames: Frames): Promise<Tag> {
   return tag;
 }
 
+async function readFrames(frames: Frames): Promise<Tag> {
+  const { file, start, end, version, tagFlags } = frames;
+  if (version === 4 || !(tagFlags & UNSYNCHRONISED)) return walkFrames(frames);
+
+  // Before 2.4, frame sizes should count the bytes as they were before unsynchronisation.
+  // Some taggers count them after it, and then only that reading finds the later frames.
+  const stored = await file.read(start, end - start);
+  const walkBytes = (bytes: Uint8Array, flags: number): Promise<Tag> =>
+    walkFrames({ file: inMemory(bytes), start: 0, end: bytes.length, version, tagFlags: flags });
+  const standard = await walkBytes(resynchronise(stored), tagFlags & ~UNSYNCHRONISED);
+  const miscounted = await walkBytes(stored, tagFlags);
+  return miscounted.size > standard.size ? miscounted : standard;
+}
+
 /** The ID3v2 tags that follow one another from `offset`, and where they end. */
 export async function readId3v2(
   file: ByteRanges,
   offset: number,
 ): Promise<{ tags: Tag[]; end: number }> {
   const tags: Tag[] = [];
-  for (let at = offset; ;) {
+  let at = offset;
+  while (tags.length < MOST_TAGS_IN_A_ROW) {
     const header = await file.read(at, HEADER_BYTES);
     const [version = 0, , tagFlags = 0] = header.subarray(3);
-    if (!hasCode(header, 0, 'ID3') || version < 2 || version > 4) return { tags, end: at };
+    if (!hasCode(header, 0, 'ID3') || version < 2 || version > 4) break;
     const start = at + HEADER_BYTES;
     const end = start + synchsafe(header, 6);
     tags.push(await readFrames({ file, start, end, version, tagFlags }));
     at = end + (version === 4 && tagFlags & FOOTER ? HEADER_BYTES : 0);
   }
+  return { tags, end: at };
 }

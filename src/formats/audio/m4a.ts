@@ -96,9 +96,22 @@ async function soundDuration(file: ByteRanges, movies: Atom[]): Promise<number |
   return undefined;
 }
 
+/** A file saved from a stream comes in fragments, and only their index knows its length. */
+function indexedDuration(index: Uint8Array): number {
+  const countAt = index[0] === 1 ? 30 : 22;
+  let ticks = 0;
+  for (let fragment = 0; fragment < bigEndian(index, countAt, 2); fragment += 1) {
+    ticks += bigEndian(index, countAt + 6 + fragment * 12, 4);
+  }
+  return ticks / bigEndian(index, 8, 4);
+}
+
 export async function readM4a(file: ByteRanges, start: number): Promise<AudioFacts> {
-  const movies = await findAll(file, [{ type: '', start, end: file.size }], 'moov');
-  const durationSeconds = await soundDuration(file, movies);
+  const atoms = await childrenOf(file, { type: '', start, end: file.size });
+  const movies = atoms.filter(({ type }) => type === 'moov');
+  const index = atoms.find(({ type }) => type === 'sidx');
+  const stated = await soundDuration(file, movies);
+  const durationSeconds = stated === 0 ? indexedDuration(await contentOf(file, index)) : stated;
   const owners = [...(await findAll(file, movies, 'udta')), ...movies];
   const tags: Tag[] = [];
   for (const list of await findAll(file, owners, 'meta', 'ilst')) {

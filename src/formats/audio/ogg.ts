@@ -1,5 +1,5 @@
 import { buffered, type ByteRanges } from './byteRanges';
-import { hasCode, littleEndian } from './bytes';
+import { bigEndian, hasCode, littleEndian } from './bytes';
 import type { AudioFacts } from './tag';
 import { readVorbisComment } from './vorbisComment';
 
@@ -10,21 +10,27 @@ const OPENS_STREAM = 2;
 
 interface Codec {
   signature: string;
-  commentSignature: string;
+  /** How many bytes of the second packet come before its comment. */
+  commentAt: number;
   seconds(samples: number, header: Uint8Array): number;
 }
 
 const CODECS: Codec[] = [
   {
     signature: '\x01vorbis',
-    commentSignature: '\x03vorbis',
+    commentAt: '\x03vorbis'.length,
     seconds: (samples, header) => samples / littleEndian(header, 12, 4),
   },
   {
     signature: 'OpusHead',
-    commentSignature: 'OpusTags',
+    commentAt: 'OpusTags'.length,
     // Opus always counts at 48 kHz, and its first samples are not played.
     seconds: (samples, header) => Math.max(0, samples - littleEndian(header, 10, 2)) / 48_000,
+  },
+  {
+    signature: '\x7fFLAC',
+    commentAt: 4,
+    seconds: (samples, header) => samples / (bigEndian(header, 27, 3) >>> 4),
   },
 ];
 
@@ -105,7 +111,7 @@ export async function readOgg(file: ByteRanges, start: number): Promise<AudioFac
     if (!codec) continue;
     const packet = await commentPacket(file, page);
     return {
-      tags: [await readVorbisComment(packet, codec.commentSignature.length, packet.size)],
+      tags: [await readVorbisComment(packet, codec.commentAt, packet.size)],
       durationSeconds: codec.seconds(await countSamples(file, page.stream), header),
     };
   }

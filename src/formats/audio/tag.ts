@@ -18,7 +18,7 @@ export const MAX_VALUE_BYTES = 16 * 1024;
 // Each field's names in ID3v2, in free-form tags, in M4A, in WAV and in AIFF, best first.
 const NAMES = {
   title: ['TIT2', 'TT2', '©NAM', 'TITLE', 'INAM', 'NAME'],
-  artist: ['TPE1', 'TP1', '©ART', 'ARTIST', 'IART', 'AUTH'],
+  artist: ['TPE1', 'TP1', '©ART', 'ARTIST', 'IART', 'AUTH', 'ARTISTS'],
   bpm: ['TBPM', 'TBP', 'BPM', 'TEMPO', 'FBPM', 'TMPO', 'IBPM'],
   key: ['TKEY', 'TKE', 'INITIALKEY', 'INITIAL_KEY', 'INITIAL KEY', 'KEY'],
   genre: ['TCON', 'TCO', '©GEN', 'GNRE', 'GENRE', 'IGNR'],

@@ -7,7 +7,7 @@ import { interpretTrack, type RawTrack } from '../incomingTrack';
 import { keyFromPitch, leadingNumber } from '../values';
 import type { Attributes, XmlReader } from './xml';
 
-const OWN_LISTS = ['_LOOPS', '_RECORDINGS'];
+const BUILT_IN_LISTS = ['_LOOPS', '_RECORDINGS'];
 const FIRST_MINOR_KEY = 12;
 
 /** The attributes of an ENTRY and of each of its children, by element. */
@@ -107,8 +107,9 @@ export function traktorReader(): XmlReader {
         });
         const tracks = known.map(({ track }) => track);
         if (isHistory) collection.histories.push(historyOf(name, known));
-        else if (tracks.length > 0 && !OWN_LISTS.includes(name)) {
-          collection.playlists.push(playlistAt(path, tracks));
+        else if (tracks.length > 0) {
+          const builtIn = BUILT_IN_LISTS.includes(name) || undefined;
+          collection.playlists.push({ ...playlistAt(path, tracks), builtIn });
         }
       }
       return finishCollection('traktor', collection);
