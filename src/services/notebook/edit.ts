@@ -1,7 +1,13 @@
 import type { LocalValues } from '@/database/localValues';
 import { EARLIEST_STAMP, tombstoneOf, type Change, type Upsert } from '@/domain/changes';
 import { findVersion, type Library } from '@/domain/library';
-import { RECORD_SCHEMAS, type Entity, type Records } from '@/domain/records';
+import {
+  RECORD_SCHEMAS,
+  tombstoneSchema,
+  type Entity,
+  type Records,
+  type Tombstone,
+} from '@/domain/records';
 import { addMs, nowOrAfter, type Timestamp } from '@/domain/time';
 import { MissingRecordError } from './errors';
 import { readSlot, type Slot } from './slots';
@@ -24,6 +30,8 @@ export interface Edit {
   update<E extends Entity>(entity: E, id: string, patch: Partial<Fields<E>>): Records[E];
   /** Deletes forever. `keepName` leaves a track's title and artist in its tombstone. */
   erase(entity: Entity, id: string, options?: { keepName: boolean }): void;
+  /** Stores a version out of a backup under its own time, so that any later edit outranks it. */
+  restore(entity: Entity, op: Change['op'], version: Pick<Tombstone, 'id' | 'updatedAt'>): void;
   get<T>(slot: Slot<T>): T | undefined;
   set<T>(slot: Slot<T>, value: T | undefined): void;
 }
@@ -94,6 +102,12 @@ export async function runEdit<T>(
       const tombstone = tombstoneOf(existing(entity, id), options?.keepName ?? false);
       const payload = { ...tombstone.payload, updatedAt: nextStamp(entity, id), deviceId };
       changes.set(entity + id, { ...tombstone, payload });
+    },
+    restore(entity, op, version) {
+      const schema = op === 'upsert' ? RECORD_SCHEMAS[entity] : tombstoneSchema;
+      const updatedAt = version.updatedAt < now ? version.updatedAt : now;
+      const payload = withoutBlanks(schema.parse({ ...version, ownerId, updatedAt, deviceId }));
+      changes.set(entity + payload.id, { entity, op, payload } as Change);
     },
     get: (slot) => readSlot({ ...context.values, ...values }, slot),
     set(slot, value) {
