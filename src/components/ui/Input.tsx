@@ -1,0 +1,60 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { font, radius, size, space, useColors, useScheme } from '@/theme';
+
+export interface InputProps extends TextInputProps {
+  invalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** The outlined box that `TextField` and `SearchField` share. */
+export function Input(props: InputProps): ReactNode {
+  const { invalid, leading, trailing, onFocus, onBlur, style, ...rest } = props;
+  const colors = useColors();
+  const scheme = useScheme();
+  const [focused, setFocused] = useState(false);
+  const borderColor = invalid ? colors.clash : focused ? colors.accent : colors.line;
+  return (
+    <View style={[styles.box, { borderColor, backgroundColor: colors.panel }]}>
+      {leading && <View style={styles.leading}>{leading}</View>}
+      <TextInput
+        aria-invalid={invalid}
+        placeholderTextColor={colors.faint}
+        cursorColor={colors.accent}
+        keyboardAppearance={scheme}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, rest.multiline && styles.multiline, { color: colors.text }, style]}
+        {...rest}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.control },
+  leading: { paddingLeft: space.md },
+  input: {
+    // No line height: on iOS it pushes a single line off centre.
+    fontFamily: font.large.fontFamily,
+    fontSize: font.large.fontSize,
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    // The box around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 2 * size.target, textAlignVertical: 'top' },
+});

@@ -1,0 +1,23 @@
+import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
+import type { ReactNode, Ref } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+export type ListProps<T> = LegendListProps<T> & { ref?: Ref<LegendListRef> };
+
+/** A list of any length. Its rows are recycled, so they must keep no state of their own. */
+export function List<T>(props: ListProps<T>): ReactNode {
+  return (
+    <LegendList
+      recycleItems
+      // The compiler renews `renderItem` exactly when something that it reads has changed.
+      extraData={props.renderItem}
+      keyboardShouldPersistTaps="handled"
+      // A browser takes any scroll for a drag, and would blur the search field as results change.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      style={styles.list}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useColors, type ColorName } from '@/theme';
+import { DocumentTitle } from './DocumentTitle';
+
+interface ScreenProps {
+  /** The browser tab's title. */
+  title: string;
+  background?: ColorName;
+  children: ReactNode;
+}
+
+/** The root of every route: it keeps content clear of the system's bars and of the keyboard. */
+export function Screen({ title, background = 'ground', children }: ScreenProps): ReactNode {
+  const colors = useColors();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors[background] }]}
+    >
+      <DocumentTitle title={title} />
+      <SafeAreaView role="main" style={styles.fill}>
+        {children}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './font';
+export * from './layout';
+export * from './useColors';

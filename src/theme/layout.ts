@@ -1,0 +1,13 @@
+import { useWindowDimensions } from 'react-native';
+
+export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export type SpaceName = keyof typeof space;
+
+export const radius = { badge: 8, control: 10, card: 14, sheet: 20, round: 999 } as const;
+
+export const size = { target: 44, boothTarget: 56, listPane: 360, form: 560, wide: 768 } as const;
+
+/** Whether there is room for two panes. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= size.wide;
+}

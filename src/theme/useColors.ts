@@ -1,0 +1,22 @@
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
+import { usePreferences } from '@/state/preferences';
+import { PALETTES, type Palette, type Scheme } from './colors';
+
+function currentScheme(): Scheme {
+  const { theme } = usePreferences.getState();
+  if (theme !== 'system') return theme;
+  return Appearance.getColorScheme() === 'light' ? 'light' : 'dark';
+}
+
+// Every piece of text reads this, so one store listens to the system for all of them.
+export const useScheme = create<Scheme>((set) => {
+  const refresh = (): void => set(currentScheme(), true);
+  Appearance.addChangeListener(refresh);
+  usePreferences.subscribe(refresh);
+  return currentScheme();
+});
+
+export function useColors(): Palette {
+  return PALETTES[useScheme()];
+}
