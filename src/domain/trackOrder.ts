@@ -1,3 +1,4 @@
+import { compareCandidates, fitBetween, type Mixable } from './fit';
 import { groupBy } from './groupBy';
 import { keyOrder } from './keys';
 import { derived, type Library } from './library';
@@ -44,4 +45,13 @@ const ORDERS = {
 
 export function sortedEntries(library: Library, sort: TrackSort): readonly SearchEntry[] {
   return ORDERS[sort.by][sort.reversed ? 'falling' : 'rising'](library);
+}
+
+/** Every live track, those that best follow `from` first. */
+export function entriesByFit(library: Library, from: Mixable, tolerance: number): SearchEntry[] {
+  // The entries come by title and id, so a stable sort breaks ties as `compareCandidates` does.
+  return searchEntries(library)
+    .map((entry) => ({ entry, track: entry.track, fit: fitBetween(from, entry.track, tolerance) }))
+    .sort(compareCandidates)
+    .map(({ entry }) => entry);
 }
