@@ -37,11 +37,14 @@ function tempoGap({ delta }: Fit): number {
   return delta ? Math.abs(delta.percent) : Number.MAX_VALUE;
 }
 
+export function compareFits(a: Fit, b: Fit): number {
+  return b.score - a.score || tempoGap(a) - tempoGap(b);
+}
+
 /** Best first. The order is total, so the same library always gives the same answer. */
 export function compareCandidates(a: Candidate, b: Candidate): number {
   return (
-    b.fit.score - a.fit.score ||
-    tempoGap(a.fit) - tempoGap(b.fit) ||
+    compareFits(a.fit, b.fit) ||
     compareText(foldForSearch(a.track.title), foldForSearch(b.track.title)) ||
     compareText(a.track.id, b.track.id)
   );

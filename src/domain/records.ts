@@ -65,6 +65,8 @@ export const trackSchema = importable.extend({
   source: z.enum(['manual', 'import']),
   createdAt: timestampSchema.optional(),
   mergedInto: idSchema.optional(),
+  /** The `sourceKey`s of the tracks that were merged into this one. */
+  mergedKeys: z.array(text(MAX_LENGTH.path)).optional(),
 });
 
 /** A custom genre. Built-in genres are constants, neither stored nor synced. */
