@@ -37,4 +37,4 @@ export function Choice<T>({ label, options, value, onChange }: ChoiceProps<T>): 
   );
 }
 
-const styles = StyleSheet.create({ group: { columnGap: space.sm } });
+const styles = StyleSheet.create({ group: { maxWidth: '100%', columnGap: space.sm } });

@@ -20,12 +20,15 @@ interface PromptDialogProps {
   submitLabel?: string;
   /** The dialog closes once this has succeeded, and keeps the text if it fails. */
   onSubmit(text: string): unknown;
+  /** Shown afterwards, with Undo if `onSubmit` returned one. */
+  done?: string;
   onClose(): void;
 }
 
 /** Asks for one piece of text. Render it only while it is open, so that it starts afresh. */
 export function PromptDialog(props: PromptDialogProps): ReactNode {
-  const { title, label, initialValue, schema, submitLabel, onSubmit, onClose, ...field } = props;
+  const { title, label, initialValue, schema, submitLabel, onSubmit, done, onClose, ...field } =
+    props;
   const [text, setText] = useState(initialValue ?? '');
   const [error, setError] = useState<string>();
   const { run, busy } = useAction();
@@ -33,7 +36,7 @@ export function PromptDialog(props: PromptDialogProps): ReactNode {
   async function submit(): Promise<void> {
     const parsed = (schema ?? nameSchema).safeParse(text, { error: describeIssue });
     setError(parsed.error?.issues[0]?.message);
-    if (parsed.success && (await run(() => onSubmit(parsed.data)))) onClose();
+    if (parsed.success && (await run(() => onSubmit(parsed.data), done))) onClose();
   }
 
   return (

@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useColors, type ColorName } from '@/theme';
+import { size, space, useColors, type ColorName } from '@/theme';
 import { DocumentTitle } from './DocumentTitle';
 
 interface ScreenProps {
   /** The browser tab's title. */
   title: string;
   background?: ColorName;
+  /** Stops at a form's width, centred. */
+  narrow?: boolean;
   children: ReactNode;
 }
 
 /** The root of every route: it keeps content clear of the system's bars and of the keyboard. */
-export function Screen({ title, background = 'ground', children }: ScreenProps): ReactNode {
+export function Screen({ title, background = 'ground', narrow, children }: ScreenProps): ReactNode {
   const colors = useColors();
   return (
     <KeyboardAvoidingView
@@ -20,11 +22,14 @@ export function Screen({ title, background = 'ground', children }: ScreenProps):
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
       <DocumentTitle title={title} />
-      <SafeAreaView role="main" style={styles.fill}>
+      <SafeAreaView role="main" style={[styles.fill, narrow && styles.narrow]}>
         {children}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  narrow: { width: '100%', maxWidth: size.form + 2 * space.lg, alignSelf: 'center' },
+});
