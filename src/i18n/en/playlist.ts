@@ -1,1 +1,27 @@
-export const playlist = {} as const;
+export const playlist = {
+  playlist: 'Playlist',
+  new: 'New playlist',
+  create: 'Create',
+  namePlaceholder: 'Friday’s USB stick',
+  rename: 'Rename playlist',
+  addTracks: 'Add tracks',
+  addTo: 'Add to playlist',
+  added: 'Added to “{{name}}”',
+  alreadyAdded: 'Added',
+  removeNamed: 'Remove {{name}}',
+  removed: 'Removed “{{name}}”',
+  none: {
+    title: 'No playlists yet',
+    body: 'Gather tonight’s USB stick or record bag, then build and mix from it alone.',
+  },
+  empty: { title: 'No tracks in this playlist', body: 'Add as many as you like at once.' },
+  missing: {
+    title: 'This playlist is not in your library',
+    body: 'A deleted playlist stays in Recently Deleted for 30 days.',
+  },
+  pool: {
+    title: 'Choose tracks from',
+    all: 'All tracks',
+    spoken: 'Choose tracks from: {{name}}',
+  },
+} as const;
