@@ -1,6 +1,8 @@
+import { groupBy } from './groupBy';
 import { derivedId } from './ids';
 import { derived, liveRecords, type Library } from './library';
 import { compareText, foldForSearch, foldName } from './text';
+import { liveTracks } from './tracks';
 
 /** A genre as it is shown: all the records whose names agree, as one. */
 export interface Genre {
@@ -81,3 +83,15 @@ export function findGenre(library: Library, id: string | undefined): Genre | und
 export function findGenreByName(library: Library, name: string): Genre | undefined {
   return genreIndex(library).byFoldedName.get(foldName(name));
 }
+
+/** The DJ's own genres, each with how many live tracks have it. */
+export const customGenres = derived<readonly (Genre & { trackCount: number })[]>(
+  ['genre', 'track'],
+  (library) => {
+    const { all, byId } = genreIndex(library);
+    const tracks = groupBy(liveTracks(library), ({ genreId = '' }) => byId.get(genreId));
+    return all
+      .filter((genre) => !genre.builtIn)
+      .map((genre) => ({ ...genre, trackCount: tracks.get(genre)?.length ?? 0 }));
+  },
+);
