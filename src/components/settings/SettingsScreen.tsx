@@ -18,7 +18,7 @@ export function SettingsScreen(): ReactNode {
           {SettingsExtra && <SettingsExtra />}
           <Column padY="lg">
             <Text variant="caption" color="faint" align="center">
-              {t('settings.version', { version: Constants.expoConfig?.version })}
+              {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
             </Text>
           </Column>
         </Column>
