@@ -14,7 +14,8 @@ const MIGRATIONS = [
      id        INTEGER PRIMARY KEY AUTOINCREMENT,
      record    INTEGER NOT NULL UNIQUE REFERENCES records (row),
      queued_at TEXT NOT NULL,
-     failure   TEXT
+     failure   TEXT,
+     resent    INTEGER NOT NULL DEFAULT 0
    );
    CREATE INDEX failed_changes ON pending_changes (id) WHERE failure IS NOT NULL;
    CREATE TABLE replaced_edits (
@@ -23,6 +24,9 @@ const MIGRATIONS = [
      op          TEXT NOT NULL,
      payload     TEXT NOT NULL,
      replaced_at TEXT NOT NULL
+   );
+   CREATE TABLE unreadable_changes (
+     change TEXT PRIMARY KEY
    );
    CREATE TABLE local_values (
      key   TEXT PRIMARY KEY,

@@ -1,0 +1,94 @@
+import {
+  clearPending,
+  markFailed,
+  readOutgoing,
+  type Failure,
+  type OutgoingChange,
+} from '@/database/pendingChanges';
+import { MAX_PUSH_BYTES, MAX_PUSH_CHANGES, type PushReply } from '@/domain/api';
+import { isRefusal, pushBody, type Api } from '../api';
+import type { Notebook } from '../notebook';
+import { merge, readIncoming } from './merge';
+import type { SyncRun } from './run';
+
+type Result = PushReply['results'][number];
+
+/** Several pushes travel at once, and one commit settles them all. */
+const CHANGES_PER_ROUND = 3 * MAX_PUSH_CHANGES;
+const EMPTY_PUSH_BYTES = pushBody([]).length;
+
+/** Halves a batch until it is within the limits, so that an oversized record fails alone. */
+async function send(api: Api, batch: readonly OutgoingChange[]): Promise<Result[]> {
+  const bytes = batch.reduce((sum, change) => sum + change.bytes + ','.length, EMPTY_PUSH_BYTES);
+  if (bytes <= MAX_PUSH_BYTES) {
+    try {
+      const { results } = await api.push(batch.map(({ json }) => json));
+      const sent = new Set(batch.map(({ id }) => String(id)));
+      return results.filter(({ id }) => sent.has(id));
+    } catch (error) {
+      if (!isRefusal(error, 413)) throw error;
+    }
+  }
+  if (batch.length === 1) {
+    const error = { code: 'too_large', message: '' };
+    return batch.map(({ id }) => ({ id: String(id), status: 413, error }));
+  }
+  const half = Math.ceil(batch.length / 2);
+  return [...(await send(api, batch.slice(0, half))), ...(await send(api, batch.slice(half)))];
+}
+
+/** Clears by change id, so a record edited while its push travelled stays queued. */
+async function settle(notebook: Notebook, results: readonly Result[]): Promise<void> {
+  if (results.length === 0) return;
+  const accepted: number[] = [];
+  const failures = new Map<number, Failure>();
+  const winners = readIncoming([]);
+  for (const { id, status, error, winner } of results) {
+    if (status !== 200) {
+      failures.set(Number(id), error ?? { code: 'refused' });
+    } else if (winner && readIncoming([winner], winners).unreadable.at(-1) === winner) {
+      // The edit waits, to be kept as a replaced one once its winner can be read.
+      failures.set(Number(id), { code: 'needs_update' });
+    } else accepted.push(Number(id));
+  }
+  await notebook.transact(async (transaction) => {
+    await merge(notebook, transaction, winners);
+    await clearPending(transaction.sql, accepted);
+    await markFailed(transaction.sql, failures);
+  });
+}
+
+export async function push({ notebook, api, onProgress }: SyncRun): Promise<void> {
+  const { pending, failed } = notebook.getState().queue;
+  const total = pending - failed;
+  if (total === 0) return;
+
+  const readAfter = (id = 0): Promise<OutgoingChange[]> =>
+    notebook.transact(({ sql }) => readOutgoing(sql, id, CHANGES_PER_ROUND));
+
+  let answered: Result[] = [];
+  let done = 0;
+  let round = await readAfter();
+  while (round.length > 0) {
+    onProgress?.({ direction: 'up', done, total: Math.max(total, done + round.length) });
+    const pushes: Promise<Result[]>[] = [];
+    for (let start = 0; start < round.length; start += MAX_PUSH_CHANGES) {
+      pushes.push(send(api, round.slice(start, start + MAX_PUSH_CHANGES)));
+    }
+    const travelling = Promise.allSettled(pushes);
+
+    // Meanwhile the disk settles the round before, and reads the one after.
+    await settle(notebook, answered);
+    done += round.length;
+    round = round.length < CHANGES_PER_ROUND ? [] : await readAfter(round.at(-1)?.id);
+
+    const outcomes = await travelling;
+    answered = outcomes.flatMap((outcome) => (outcome.status === 'fulfilled' ? outcome.value : []));
+    const lost = outcomes.find((outcome) => outcome.status === 'rejected');
+    if (lost) {
+      await settle(notebook, answered);
+      throw lost.reason;
+    }
+  }
+  await settle(notebook, answered);
+}
