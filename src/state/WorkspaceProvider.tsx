@@ -1,8 +1,12 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
-import { openNotebook, type Notebook } from '@/services/notebook';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { tokens } from '@/platform/tokens';
+import { onWakeUp } from '@/platform/wakeUps';
+import { createAccounts, type Accounts } from '@/services/account/accounts';
+import { AccountContext } from './account';
 import { NotebookContext } from './notebook';
-import { useServices } from './services';
+import { useServices, type Services } from './services';
 
 interface WorkspaceProviderProps {
   children: ReactNode;
@@ -10,26 +14,37 @@ interface WorkspaceProviderProps {
   renderFailure(error: unknown, retry: () => void): ReactNode;
 }
 
-/** Opens this device's notebook and provides it to the app. */
+// Open databases outlive the provider, which mounts again when the app recovers from an error.
+const accountsByServices = new WeakMap<Services, Accounts>();
+
+function accountsOf(services: Services): Accounts {
+  const accounts =
+    accountsByServices.get(services) ??
+    createAccounts({ ...services, tokens, fetch, forget: async () => undefined });
+  accountsByServices.set(services, accounts);
+  return accounts;
+}
+
+/** Opens the notebook of whoever uses this device, provides it to the app, and keeps it synced. */
 export function WorkspaceProvider(props: WorkspaceProviderProps): ReactNode {
-  const { databases, clock, newId } = useServices();
-  const [queryClient] = useState(() => new QueryClient());
-  const [notebook, setNotebook] = useState<Notebook>();
-  const [failure, setFailure] = useState<{ error: unknown }>();
+  const accounts = accountsOf(useServices());
+  const state = useStore(accounts);
+  const sync = state.status === 'open' ? state.workspace.account?.sync : undefined;
 
-  useEffect(() => {
-    if (failure) return;
-    databases
-      .open('blendline.db')
-      .then((connection) => openNotebook({ connection, clock, newId }))
-      .then(setNotebook, (error: unknown) => setFailure({ error }));
-  }, [databases, clock, newId, failure]);
+  useEffect(() => void accounts.open(), [accounts]);
+  useEffect(() => sync?.start(), [sync]);
+  useEffect(() => sync && onWakeUp(sync.syncNow), [sync]);
 
-  if (failure) return props.renderFailure(failure.error, () => setFailure(undefined));
-  if (!notebook) return props.renderLoading(undefined);
+  if (state.status === 'starting') return null;
+  if (state.status === 'loading') return props.renderLoading(state.ownerId);
+  if (state.status === 'failed') return props.renderFailure(state.error, accounts.open);
+
+  const { notebook, queryClient, account } = state.workspace;
   return (
     <QueryClientProvider client={queryClient}>
-      <NotebookContext value={notebook}>{props.children}</NotebookContext>
+      <AccountContext value={{ accounts, account, oldCopy: state.oldCopy }}>
+        <NotebookContext value={notebook}>{props.children}</NotebookContext>
+      </AccountContext>
     </QueryClientProvider>
   );
 }

@@ -1,0 +1,65 @@
+import { saveReplaced } from '@/database/replacedEdits';
+import { supersedes, type Change } from '@/domain/changes';
+import { losesWork } from '@/domain/conflicts';
+import { findVersion, type Library } from '@/domain/library';
+import { ENTITIES, type Tombstone } from '@/domain/records';
+import type { Notebook } from '../notebook';
+import { listReplaced } from '../sync/review';
+import { draftsOf } from './unsent';
+
+type Stamp = Pick<Tombstone, 'updatedAt' | 'deviceId'>;
+
+function versionsOf({ tables }: Library): Change[] {
+  return ENTITIES.flatMap((entity) => [
+    ...Array.from(tables[entity].records.values() as Iterable<object>, (payload) => ({
+      entity,
+      op: 'upsert',
+      payload,
+    })),
+    ...Array.from(tables[entity].tombstones.values(), (payload) => ({
+      entity,
+      op: 'delete',
+      payload,
+    })),
+  ]) as Change[];
+}
+
+/** One commit under the merge rule, so moving again after a crash does no harm. */
+async function move(from: Notebook, to: Notebook, restamp: (old: Stamp) => Stamp): Promise<void> {
+  const source = from.getState();
+  const replaced = await listReplaced(from, source.queue.replaced);
+  await to.transact(async (transaction) => {
+    const { library } = transaction.state;
+    const winners: Change[] = [];
+    const losers = replaced.map(({ change }) => change);
+    for (const version of versionsOf(source.library)) {
+      const payload = { ...version.payload, ...restamp(version.payload) };
+      if (version.op === 'upsert') payload.ownerId = to.ownerId;
+      const moved = { ...version, payload } as Change;
+      const held = findVersion(library, moved.entity, payload.id);
+      const [winner, loser] = !held || supersedes(moved, held) ? [moved, held] : [held, moved];
+      if (winner === moved) winners.push(moved);
+      if (loser && losesWork(loser, winner)) losers.push(loser);
+    }
+    await transaction.store(winners, { queuedAt: to.now() });
+    await saveReplaced(transaction.sql, losers, to.now());
+    await transaction.storeValues(draftsOf(source.values));
+  });
+}
+
+/**
+ * Stamps the records as this database's own. Their times are capped at the server's, and not
+ * raised to it: a restored backup must not outrank what the account has learnt since.
+ */
+export function moveAnonymous(from: Notebook, to: Notebook): Promise<void> {
+  const now = to.now();
+  return move(from, to, ({ updatedAt }) => ({
+    updatedAt: updatedAt < now ? updatedAt : now,
+    deviceId: to.deviceId,
+  }));
+}
+
+/** Keeps the stamps, so that the latest edit still wins when several devices upload their copies. */
+export function moveOldCopy(from: Notebook, to: Notebook): Promise<void> {
+  return move(from, to, (stamp) => stamp);
+}
