@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { CODE_LENGTH } from '@/domain/api';
+import { t } from '@/i18n';
+import { useAccount, useAccounts } from '@/state/account';
+import { useSyncStatus } from '@/state/sync';
+import { Column, Pill, showToast } from '../ui';
+import { CodeForm } from './CodeForm';
+import { EmailForm } from './EmailForm';
+import { FirstSync } from './FirstSync';
+import { Step } from './Step';
+import { useKeyboardShown } from './useKeyboardShown';
+
+interface SignInStepsProps {
+  /** Shown above the first step. It makes way for the keyboard. */
+  intro?: ReactNode;
+  /** Shown beneath the steps until the DJ is signed in. */
+  alternative?: ReactNode;
+  doneLabel: string;
+  onDone(): void;
+}
+
+export function SignInSteps({
+  intro,
+  alternative,
+  doneLabel,
+  onDone,
+}: SignInStepsProps): ReactNode {
+  const accounts = useAccounts();
+  const account = useAccount();
+  const expired = useSyncStatus(({ problem }) => problem === 'signedOut');
+  const keyboardShown = useKeyboardShown();
+  const [email, setEmail] = useState(account?.email ?? '');
+  const [codeSent, setCodeSent] = useState(false);
+
+  const active = account && !expired ? 3 : codeSent ? 2 : 1;
+  const statusOf = (step: number): 'done' | 'active' | 'waiting' =>
+    step < active ? 'done' : step === active ? 'active' : 'waiting';
+
+  async function signIn(code: string): Promise<void> {
+    await accounts.signIn(email, code);
+    showToast({ message: t('account.signedInAs', { email }) });
+  }
+
+  return (
+    <Column gap="xl">
+      {active === 1 && !keyboardShown && intro}
+      <Column>
+        <Step
+          place="first"
+          status={statusOf(1)}
+          title={t(active === 1 ? 'account.email.step' : 'account.email.done')}
+          detail={active === 1 ? undefined : email}
+        >
+          <EmailForm
+            initialEmail={email}
+            fixed={account !== undefined}
+            onSent={(address) => {
+              setEmail(address);
+              setCodeSent(true);
+            }}
+          />
+        </Step>
+        <Step
+          status={statusOf(2)}
+          title={t(active === 3 ? 'account.code.done' : 'account.code.step')}
+          detail={active === 1 ? t('account.code.waiting', { count: CODE_LENGTH }) : undefined}
+        >
+          <CodeForm email={email} submitLabel={t('account.signIn')} onSubmit={signIn}>
+            {!account && (
+              <Pill label={t('account.email.change')} onPress={() => setCodeSent(false)} />
+            )}
+          </CodeForm>
+        </Step>
+        <Step
+          place="last"
+          status={statusOf(3)}
+          title={t('account.firstSync.step')}
+          detail={t(active === 3 ? 'account.firstSync.carriesOn' : 'account.firstSync.waiting')}
+        >
+          <FirstSync doneLabel={doneLabel} onDone={onDone} />
+        </Step>
+      </Column>
+      {active < 3 && alternative}
+    </Column>
+  );
+}
