@@ -16,8 +16,35 @@ export const codeSchema = z
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`));
 
 export const userSchema = z.object({ id: z.string(), email: z.string(), plan: planSchema });
-export const signInReplySchema = z.object({ token: z.string(), user: userSchema });
+export const signInReplySchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  serverTime: timestampSchema,
+});
 
+/** Every error code, with its status. Only a dead token is a 401. */
+export const ERROR_STATUS = {
+  invalid_request: 400,
+  unauthorized: 401,
+  wrong_code: 403,
+  not_found: 404,
+  superseded: 409,
+  other_account: 409,
+  too_large: 413,
+  quota_exceeded: 413,
+  invalid_change: 422,
+  invalid_receipt: 422,
+  too_many_attempts: 429,
+  rate_limited: 429,
+  internal: 500,
+  store_not_configured: 501,
+  mail_unavailable: 503,
+  database_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+// Any code is read, since a newer server may know more of them.
 const errorSchema = z.object({ code: z.string(), message: z.string() });
 export const errorReplySchema = z.object({ error: errorSchema });
 
