@@ -17,6 +17,14 @@ export const deleted = {
   confirm_one: 'Delete “{{name}}” forever?',
   confirm_other: 'Delete {{count, number}} items forever?',
   warning: 'This can’t be undone. Sets, playlists and sessions keep a track’s title and artist.',
+  missing: {
+    track: 'This track is not in your library',
+    playlist: 'This playlist is not in your library',
+    set: 'This set is not in your library',
+    session: 'This session is not in your library',
+    restorable: 'It is in Recently Deleted.',
+    gone: 'It was deleted forever, or has not reached this device yet.',
+  },
   empty: {
     title: 'Nothing deleted',
     body: 'Tracks, matches, playlists, sets and sessions that you delete wait here for {{days}} days.',

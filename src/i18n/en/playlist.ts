@@ -8,6 +8,7 @@ export const playlist = {
   addTo: 'Add to playlist',
   added: 'Added to “{{name}}”',
   alreadyAdded: 'Added',
+  removeTracks: 'Remove tracks',
   removeNamed: 'Remove {{name}}',
   removed: 'Removed “{{name}}”',
   none: {
@@ -15,10 +16,6 @@ export const playlist = {
     body: 'Gather tonight’s USB stick or record bag, then build and mix from it alone.',
   },
   empty: { title: 'No tracks in this playlist', body: 'Add as many as you like at once.' },
-  missing: {
-    title: 'This playlist is not in your library',
-    body: 'A deleted playlist stays in Recently Deleted for 30 days.',
-  },
   pool: {
     title: 'Choose tracks from',
     all: 'All tracks',
