@@ -1,5 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
+import { AccountSection } from '@/components/account/AccountSection';
+import { PlanSection } from '@/components/plan/PlanSection';
 import { Column, Header, Screen, Scroll, Text } from '@/components/ui';
 import { t } from '@/i18n';
 import { useServices } from '@/state/services';
@@ -13,6 +15,8 @@ export function SettingsScreen(): ReactNode {
       <Scroll>
         <Header title={t('settings.title')} />
         <Column padX="lg" gap="sm">
+          <AccountSection />
+          <PlanSection />
           <PreferencesSection />
           <LibrarySection />
           {SettingsExtra && <SettingsExtra />}

@@ -1,0 +1,1 @@
+export const DEV_RECEIPT_PREFIX = 'dev-store:';
