@@ -5,9 +5,9 @@ import { addMs, HOUR_MS } from '@/domain/time';
 import { liveTracks, trackRef } from '@/domain/tracks';
 import { saveMatches } from '@/services/matches';
 import { CancelledError, CLOCK_OFFSET, MissingRecordError } from '@/services/notebook';
-import { addTracks, manualClock, testNotebook } from '../support/notebook';
-import { aTrack } from '../support/records';
-import { connect } from '../support/sqlite';
+import { addTracks, manualClock, testNotebook } from '../../support/notebook';
+import { aTrack } from '../../support/records';
+import { connect } from '../../support/sqlite';
 
 const pendingIds = async (connection) =>
   (await connection.getAllAsync('SELECT id FROM pending_changes', [])).map(({ id }) => id);
