@@ -7,7 +7,7 @@ export function describeAccountError(error: unknown): string {
   if (error instanceof NoAnswerError) return t(`account.errors.${error.reason}`);
   if (!(error instanceof RefusedError)) return t('account.errors.storage');
   if (error.code === 'wrong_code') return t('account.errors.wrongCode');
-  if (error.code === 'mail_failed') return t('account.errors.mail');
+  if (error.code === 'mail_unavailable') return t('account.errors.mail');
   if (error.status === 429) {
     return t('account.errors.tooMany', { count: Math.ceil(error.retryAfterMs / MINUTE_MS) });
   }

@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { DatabaseFiles } from '@/database/connection';
+import { findRecord } from '@/domain/library';
+import { liveTracks } from '@/domain/tracks';
 import { createAccounts, type Accounts } from '@/services/account/accounts';
 import { syncOnce } from '@/services/sync/syncOnce';
+import type { Reachable } from './serverClient';
 import { memoryDatabaseFiles } from './sqlite';
-
-/** The real server or the in-memory one, as a device and its owner's mailbox see it. */
-export interface Backend {
-  url: string;
-  fetch: typeof fetch;
-  lastCode(email: string): string;
-}
 
 /** Stands between a device and its server. `send` passes the request on. */
 export type Network = (
@@ -24,7 +20,7 @@ export class Crash extends Error {}
 
 /** The app's real accounts, store and sync on real SQLite, with faults to order. */
 export async function testDevice(
-  backend: Backend,
+  server: Reachable,
   { clock = Date.now, newId = randomUUID as () => string } = {},
 ) {
   const files = memoryDatabaseFiles();
@@ -58,7 +54,7 @@ export async function testDevice(
       databases,
       clock,
       newId,
-      apiUrl: backend.url,
+      apiUrl: server.url,
       forget: mortal(() => undefined),
       tokens: {
         read: mortal((id: string) => tokens.get(id) ?? null),
@@ -67,7 +63,7 @@ export async function testDevice(
       },
       fetch: mortal((url: string, init) =>
         device.network({ path: new URL(url).pathname, body: init.body, signal: init.signal }, () =>
-          backend.fetch(url, init),
+          server.fetch(url, init),
         ),
       ),
     });
@@ -102,7 +98,7 @@ export async function testDevice(
     },
     async signIn(email: string) {
       await device.accounts.requestCode(email);
-      await device.accounts.signIn(email, backend.lastCode(email));
+      await device.accounts.signIn(email, server.codeFor(email));
     },
     sync: (onProgress?) =>
       syncOnce({ notebook: device.notebook, api: device.account.api, clock, onProgress }),
@@ -128,3 +124,59 @@ export async function testDevice(
 }
 
 export type TestDevice = Awaited<ReturnType<typeof testDevice>>;
+
+export async function signedInDevice(server: Reachable, email = 'dj@example.com', options = {}) {
+  const device = await testDevice(server, options);
+  await device.signIn(email);
+  await device.sync();
+  return device;
+}
+
+/** Adds tracks whatever the plan allows. */
+export function stock(device: TestDevice, count: number) {
+  return device.notebook.write(
+    (edit) =>
+      Array.from({ length: count }, (_, at) =>
+        edit.create('track', { title: `Track ${at + 1}`, source: 'manual' }),
+      ),
+    { undo: true },
+  );
+}
+
+export function editTrack(device: TestDevice, id: string, patch) {
+  return device.notebook.write((edit) => edit.update('track', id, patch));
+}
+
+export const trackOn = (device: TestDevice, id: string) => findRecord(device.library, 'track', id);
+
+export const titlesOn = (device: TestDevice) =>
+  liveTracks(device.library)
+    .map(({ title }) => title)
+    .sort();
+
+/** Applies `network` to one route, and leaves the others online. */
+export const only =
+  (path: string, network: Network): Network =>
+  (request, send) =>
+    request.path === path ? network(request, send) : send();
+
+/** Alters the server's replies on their way back. */
+export const rewriting =
+  (rewrite: (reply) => unknown): Network =>
+  async (_request, send) =>
+    Response.json(rewrite(await (await send()).json()));
+
+export const losingReplies: Network = async (request, send) => {
+  await (await send()).text();
+  return offline(request, send);
+};
+
+export const refusing =
+  (status: number, headers = {}): Network =>
+  async () =>
+    Response.json({ error: { code: 'refused', message: 'No' } }, { status, headers });
+
+export const portal =
+  (status = 200): Network =>
+  async () =>
+    new Response('<html>Accept the terms to use the Wi-Fi</html>', { status });

@@ -9,7 +9,7 @@ import { draftsOf } from './unsent';
 
 type Stamp = Pick<Tombstone, 'updatedAt' | 'deviceId'>;
 
-function versionsOf({ tables }: Library): Change[] {
+export function versionsOf({ tables }: Library): Change[] {
   return ENTITIES.flatMap((entity) => [
     ...Array.from(tables[entity].records.values() as Iterable<object>, (payload) => ({
       entity,

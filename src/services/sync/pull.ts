@@ -64,7 +64,13 @@ export async function pull(run: SyncRun): Promise<void> {
 
   let incoming: Incoming | undefined;
   let done = 0;
-  while (!page.reset) {
+  for (;;) {
+    if (page.reset) {
+      await startOver(notebook);
+      incoming = undefined;
+      done = 0;
+    }
+
     // The next page downloads while this one is read and stored. Its failure is met further down.
     const next = page.more ? fetchPage(run, page.cursor) : undefined;
     next?.catch(() => undefined);
@@ -88,6 +94,4 @@ export async function pull(run: SyncRun): Promise<void> {
       throw error;
     }
   }
-  await startOver(notebook);
-  return pull(run);
 }
