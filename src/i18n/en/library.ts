@@ -16,7 +16,6 @@ export const library = {
     sessions_other: '{{count, number}} sessions',
     hours_one: '{{count, number}} hour',
     hours_other: '{{count, number}} hours',
-    found: '{{count, number}} found',
   },
   unselected: {
     tracks: 'Pick a track to see what it mixes with.',
@@ -63,20 +62,19 @@ export const library = {
   },
   duplicates: {
     title: 'Merge duplicates',
+    hint: 'Tidy up tracks that were added twice',
     intro:
       'These tracks share a title and artist. Merging keeps every match, note, playlist place and play. Untick a different version to leave it apart.',
     none: 'No duplicates',
     noneBody: 'No two tracks share a title and artist.',
-    back: 'Back to the Library',
     merge: 'Merge',
     mergeNamed: 'Merge {{name}}',
-    mergeAgreeing_one: 'Merge the {{count, number}} that agrees',
-    mergeAgreeing_other: 'Merge all {{count, number}} that agree',
+    mergeAgreeing: 'Merge all {{groups, number}} that agree',
     merged_one: 'Merged {{count, number}} duplicate',
     merged_other: 'Merged {{count, number}} duplicates',
     agree: 'Their details agree.',
     differ: 'Different {{fields}}. The first ticked copy’s values are kept.',
-    copy: 'Copy {{number}}',
+    noDetails: 'No details',
     notesTooLong:
       'Not merged: the notes together pass {{max, number}} characters. Shorten one first.',
     field: {
