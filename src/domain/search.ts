@@ -1,14 +1,24 @@
-import { findGenre } from './genres';
+import { findGenre, type Genre } from './genres';
+import { groupBy } from './groupBy';
 import type { CamelotKey } from './keys';
-import type { Library } from './library';
+import { derived, type Library } from './library';
 import type { Track } from './records';
 import { tracksMatching } from './searchText';
 import { sortedEntries, type TrackSort } from './trackOrder';
+import { liveTracks } from './tracks';
 
 /** Inclusive, and open at an end that is left out. */
 export interface NumberRange {
   min?: number;
   max?: number;
+}
+
+/** Takes the ends in either order. With neither, there is no range. */
+export function rangeBetween(min?: number, max?: number): NumberRange | undefined {
+  if (min === undefined && max === undefined) return undefined;
+  return min !== undefined && max !== undefined && min > max
+    ? { min: max, max: min }
+    : { min, max };
 }
 
 /** A track must pass every filter that is set, and may have any one of the values in a list. */
@@ -31,9 +41,9 @@ type Condition = (track: Track) => boolean;
 function conditionsOf(library: Library, filters: TrackFilters): Condition[] {
   const { genreIds, keys, bpm: range, energy, missing } = filters;
   const conditions: Condition[] = [];
-  if (genreIds?.length) {
-    const genres = new Set(genreIds.map((id) => findGenre(library, id)));
-    genres.delete(undefined);
+  // A genre that was deleted has no chip left to say why the list is empty, so it filters nothing.
+  const genres = new Set(genreIds?.map((id) => findGenre(library, id)).filter(Boolean));
+  if (genres.size > 0) {
     conditions.push((track) => genres.has(findGenre(library, track.genreId)));
   }
   if (keys?.length) conditions.push(({ camelotKey }) => !!camelotKey && keys.includes(camelotKey));
@@ -54,3 +64,8 @@ export function searchTracks(library: Library, query: TrackQuery): readonly Trac
     tracksMatching(sortedEntries(library, sort), text),
   );
 }
+
+export const tracksByGenre = derived<ReadonlyMap<Genre | undefined, readonly Track[]>>(
+  ['track', 'genre'],
+  (library) => groupBy(liveTracks(library), (track) => findGenre(library, track.genreId)),
+);

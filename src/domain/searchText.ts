@@ -32,6 +32,11 @@ function haystackOf(entries: readonly SearchEntry[]): Haystack {
   return haystack;
 }
 
+/** Does ahead of the first keystroke what that keystroke would have to. */
+export function prepareSearch(entries: readonly SearchEntry[]): void {
+  haystackOf(entries);
+}
+
 /** The tracks in whose title, artist or genre every word occurs, in the order given. */
 export function tracksMatching(entries: readonly SearchEntry[], query: string): readonly Track[] {
   const words = foldForSearch(query).match(/\S+/g);

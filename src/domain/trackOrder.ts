@@ -1,4 +1,4 @@
-import { compareCandidates, fitBetween, type Mixable } from './fit';
+import { compareFits, fitBetween, type Mixable } from './fit';
 import { groupBy } from './groupBy';
 import { keyOrder } from './keys';
 import { derived, type Library } from './library';
@@ -51,7 +51,7 @@ export function sortedEntries(library: Library, sort: TrackSort): readonly Searc
 export function entriesByFit(library: Library, from: Mixable, tolerance: number): SearchEntry[] {
   // The entries come by title and id, so a stable sort breaks ties as `compareCandidates` does.
   return searchEntries(library)
-    .map((entry) => ({ entry, track: entry.track, fit: fitBetween(from, entry.track, tolerance) }))
-    .sort(compareCandidates)
+    .map((entry) => ({ entry, fit: fitBetween(from, entry.track, tolerance) }))
+    .sort((a, b) => compareFits(a.fit, b.fit))
     .map(({ entry }) => entry);
 }

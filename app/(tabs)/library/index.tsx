@@ -1,11 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Header, Screen } from '@/components/ui';
-import { t } from '@/i18n';
+import { LibraryScreen } from '@/components/library/LibraryScreen';
+import { segmentNamed } from '@/components/library/segments';
 
 export default function LibraryRoute(): ReactNode {
-  return (
-    <Screen title={t('library.title')}>
-      <Header title={t('library.title')} />
-    </Screen>
-  );
+  const { segment, selected } = useLocalSearchParams<{ segment?: string; selected?: string }>();
+  return <LibraryScreen segment={segmentNamed(segment)} selectedId={selected} />;
 }

@@ -55,7 +55,7 @@ describe('filters and orders', () => {
 
   it.each([
     [{ genreIds: [house] }, 'BÇ'],
-    [{ genreIds: [derivedId('a genre that is gone')] }, ''],
+    [{ genreIds: [derivedId('a genre that is gone')] }, 'aBÇd'],
     [{ genreIds: [], keys: [] }, 'aBÇd'],
     [{ keys: ['2A', '10A'] }, 'aB'],
     [{ bpm: { min: 98, max: 125.9 } }, 'B'],

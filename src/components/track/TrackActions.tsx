@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Button, Row } from '@/components/ui';
+import type { Track } from '@/domain/records';
+import { t } from '@/i18n';
+import type { MatchEnds } from './MatchDialog';
+import { TrackPicker } from './TrackPicker';
+
+interface TrackActionsProps {
+  track: Track;
+  onMatch(ends: MatchEnds): void;
+}
+
+export function TrackActions({ track, onMatch }: TrackActionsProps): ReactNode {
+  const [picking, setPicking] = useState(false);
+  return (
+    <Row wrap gap="sm">
+      <Button
+        variant="tonal"
+        icon="add"
+        label={t('track.match.add')}
+        onPress={() => setPicking(true)}
+      />
+      <Button
+        variant="tonal"
+        label={t('track.detail.buildSet')}
+        onPress={() => router.navigate(`/build?start=${track.id}`)}
+      />
+      <TrackPicker
+        visible={picking}
+        title={t('track.match.pick', { name: track.title })}
+        from={track}
+        onPick={(to) => onMatch({ from: track, to })}
+        onClose={() => setPicking(false)}
+      />
+    </Row>
+  );
+}
