@@ -1,6 +1,7 @@
+import { RETENTION_DAYS } from '@/domain/deleted';
 import { DAY_MS } from '@/domain/time';
 
-export const PURGE_AFTER_MS = 30 * DAY_MS;
+export const PURGE_AFTER_MS = RETENTION_DAYS * DAY_MS;
 
 export interface Rate {
   requests: number;
