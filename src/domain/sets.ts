@@ -86,3 +86,23 @@ export function summarizeSet(steps: readonly PlacedStep<LooseStep>[]): SetSummar
       timed > 0 ? { seconds: totalSeconds(tracks), estimated: timed < tracks.length } : undefined,
   };
 }
+
+/** An unproven transition, which leads to step `at`. */
+export interface Rehearsal {
+  at: number;
+  from: TrackFacts;
+  to: TrackFacts;
+  fit: Fit;
+}
+
+/** The unproven transitions that could be saved as matches. */
+export function toRehearse(steps: readonly PlacedStep<LooseStep>[]): Rehearsal[] {
+  return steps.flatMap(({ ref, arrival }, at) =>
+    arrival?.origin === 'auto' &&
+    arrival.from.state === 'live' &&
+    ref.state === 'live' &&
+    arrival.from.track !== ref.track
+      ? [{ at, from: arrival.from.track, to: ref.track, fit: arrival.fit }]
+      : [],
+  );
+}
