@@ -68,12 +68,14 @@ function withAllTimesOrNone(history: IncomingHistory): IncomingHistory {
 
 /** Every reader ends here, so that what it gives keeps the promises of `Collection`. */
 export function finishCollection(format: FileFormat, read: Collection): ReadResult {
+  if (read.tracks.length + read.playlists.length === 0) {
+    throw new FileError(read.skipped ? 'noTitles' : 'noTracks');
+  }
   const nights = read.histories.filter(({ plays }) => plays.length > 0).map(withAllTimesOrNone);
   const collection = {
     ...read,
     playlists: withStorableNames(read.playlists, format),
     histories: withStorableNames(nights, format),
   };
-  if (read.tracks.length + read.playlists.length === 0) throw new FileError('noTracks');
   return { kind: 'collection', format, collection };
 }

@@ -7,6 +7,7 @@ export type FileErrorCode =
   | 'tooDeep'
   | 'tooManyTracks'
   | 'noTracks'
+  | 'noTitles'
   | 'truncated'
   | 'brokenXml'
   | 'openQuote'

@@ -12,8 +12,8 @@ export interface NameParts {
 }
 
 // "01 ", "1-10 " and "3. " number a track; the 99 of "99 Problems" does not.
-const TRACK_NUMBER = /^(?:(?:0\d{1,2}|\d{1,2}-\d{2})[ ._-]+|\d{1,3}(?:\.| -) +)(?=\S)/;
-const DASH = / [-–—] /;
+const TRACK_NUMBER = /^(?:(?:0\d{1,2}|\d{1,2}-\d{2})[\s._-]+|\d{1,3}\.\s+|\d{1,2} - )(?=\S)/;
+const DASH = /\s[-–—]\s/;
 
 export function titleFromFileName(name: string): string {
   return cleanText(withoutExtension(name)).replace(TRACK_NUMBER, '');

@@ -3,23 +3,21 @@ import type { TextFile } from '../reading';
 import { addRow, type Row } from './rows';
 
 const RULE = /^-{10,}\s*$/;
-// What a spreadsheet makes of a cell with a comma or a quote when it saves the file again.
-const REQUOTED = /^"(?=.*(?:,|"").*"$)((?:[^"]|"")*)"$/;
+// What a spreadsheet makes of a cell with a comma, a quote or a line break in it.
+const QUOTED_CELL = /\t"[^",\t\n]*(?:""|[,\t\n])(?:[^"]|""){0,2000}"(?:[\t\r\n]|$)/;
 const LONGEST_LINE = 8192;
+const MOST_COLUMNS = 256;
 
-export function isRekordboxText(lines: readonly string[]): boolean {
-  return /^#\t/.test(lines[0] ?? '') && /^\d+\t/.test(lines[1] ?? '');
-}
-
-function unquote(cell: string): string {
-  return REQUOTED.exec(cell.slice(0, LONGEST_LINE))?.[1]?.replaceAll('""', '"') ?? cell;
+/** As rekordbox wrote it: once a spreadsheet has saved it again, it is CSV with tabs. */
+export function isRekordboxText(lines: readonly string[], text: string): boolean {
+  return /^#\t/.test(lines[0] ?? '') && /^\d+\t/.test(lines[1] ?? '') && !QUOTED_CELL.test(text);
 }
 
 /** rekordbox quotes nothing, not even a comment with a line break in it. */
 export async function rekordboxRows(file: TextFile): Promise<Row[]> {
   const rows: Row[] = [];
   await forEachLine(file, (line) => {
-    const cells = line.split('\t').map(unquote);
+    const cells = line.split('\t', MOST_COLUMNS);
     const last = rows.at(-1)?.cells ?? [];
     const width = rows[0]?.cells.length ?? 0;
     const continues = !/^\d+\t/.test(line) && last.length + cells.length - 1 <= width;
@@ -41,7 +39,10 @@ export async function fixedWidthRows(file: TextFile): Promise<Row[]> {
   await forEachLine(file, (text) => {
     const line = text.slice(0, LONGEST_LINE);
     if (RULE.test(line)) return;
-    starts ??= Array.from(line.matchAll(/\S+(?: \S+)*/g), ({ index }) => index);
+    starts ??= Array.from(line.matchAll(/\S+(?: \S+)*/g), ({ index }) => index).slice(
+      0,
+      MOST_COLUMNS,
+    );
     const characters = Array.from(line);
     const cells = starts.map((start, at, all) => characters.slice(start, all[at + 1]).join(''));
     addRow(rows, cells);

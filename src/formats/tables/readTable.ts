@@ -2,18 +2,18 @@ import { groupBy } from '@/domain/groupBy';
 import { addFileList, addTrack, emptyCollection, finishCollection } from '../collecting';
 import { trackAsWritten } from '../incomingTrack';
 import { forEachPaced } from '../pacer';
-import type { FileFormat, ReadResult, TextFile } from '../reading';
+import type { ReadResult, TextFile } from '../reading';
 import { cellsOf } from './columns';
 import { delimitedRows } from './delimited';
 import { checkShape, findLayout, type Layout } from './layout';
 import { isOwnHeader, unguardCell } from './ownCsv';
 import { fixedWidthRows, isFixedWidth, isRekordboxText, rekordboxRows } from './plainText';
-import { interpretRow, rawTrackOf } from './rowTrack';
+import { interpretRow, isTotal, rawTrackOf } from './rowTrack';
 import type { Row } from './rows';
 import { isSessionRow, readSeratoHistory } from './serato';
 
 function readRows(file: TextFile, opening: readonly string[]): Promise<Row[]> {
-  if (isRekordboxText(opening)) return rekordboxRows(file);
+  if (isRekordboxText(opening, file.text)) return rekordboxRows(file);
   return isFixedWidth(opening) ? fixedWidthRows(file) : delimitedRows(file);
 }
 
@@ -26,15 +26,12 @@ async function readOwnPlaylist(file: TextFile, { columns, body }: Layout): Promi
   return finishCollection('table', collection);
 }
 
-async function readTrackList(
-  file: TextFile,
-  { columns, body }: Layout,
-  format: FileFormat,
-): Promise<ReadResult> {
+async function readTrackList(file: TextFile, { columns, body }: Layout): Promise<ReadResult> {
   const collection = emptyCollection();
   const listed: { name: string; track: number }[] = [];
   await forEachPaced(body, file.pace, (row) => {
     const cells = cellsOf(row.cells, columns);
+    if (row === body.at(-1) && isTotal(cells)) return;
     const track = addTrack(collection, interpretRow(cells));
     if (track !== undefined && cells.playlist) listed.push({ name: cells.playlist, track });
   });
@@ -46,7 +43,7 @@ async function readTrackList(
   if (listed.length === 0 && collection.tracks.length > 0 && columns.discogsRelease === undefined) {
     addFileList(collection, file.name, { maybeHistory: columns.milliseconds === undefined });
   }
-  return finishCollection(format, collection);
+  return finishCollection('table', collection);
 }
 
 /** Reads any table by the names of its columns. `opening` holds the file's first lines. */
@@ -62,10 +59,9 @@ export async function readTable(whole: TextFile, opening: readonly string[]): Pr
   const file = half(0.5);
   const { header, columns, body } = layout;
   if (isOwnHeader(header)) return readOwnPlaylist(file, layout);
-  const first = cellsOf(body[0]?.cells ?? [], columns);
-  if (isSessionRow(first)) {
-    const plays = body.slice(1).map(({ cells }) => cellsOf(cells, columns));
-    return readSeratoHistory(file, first, plays);
-  }
-  return readTrackList(file, layout, isRekordboxText(opening) ? 'rekordbox' : 'table');
+  const at = body.findIndex(({ cells }) => cellsOf(cells, columns).title);
+  const first = cellsOf(body[at]?.cells ?? [], columns);
+  if (!isSessionRow(first)) return readTrackList(file, layout);
+  const plays = body.slice(at + 1).map(({ cells }) => cellsOf(cells, columns));
+  return readSeratoHistory(file, first, plays);
 }

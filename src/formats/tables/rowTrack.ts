@@ -2,8 +2,19 @@ import { ENERGY_RANGE } from '@/domain/records';
 import type { IncomingTrack } from '../collection';
 import { interpretTrack, type RawTrack } from '../incomingTrack';
 import { titleFromFileName } from '../naming';
-import { keyFromPitch, leadingNumber, readSeconds } from '../values';
+import { keyFromPitch, readSeconds } from '../values';
 import type { Cells } from './columns';
+
+/** The number in a cell as people type one: `124`, `123,5`, `~124`, `７/10`, `1.24E+02`. */
+function numberIn(cell = ''): number | undefined {
+  const [number] = /-?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?/i.exec(cell.normalize('NFKC')) ?? [];
+  return number === undefined ? undefined : Number(number.replace(',', '.'));
+}
+
+/** The sums that a spreadsheet may end with. */
+export function isTotal({ title = '', artist, camelotKey }: Cells): boolean {
+  return /^((grand )?totals?|sum|summe|gesamt):?$/i.test(title) && !artist && !camelotKey;
+}
 
 /** Spotify numbers the note and the mode; a DJ's sheet may spell them out in two columns. */
 function keyOf({ camelotKey: key = '', mode = '' }: Cells): string | undefined {
@@ -14,14 +25,14 @@ function keyOf({ camelotKey: key = '', mode = '' }: Cells): string | undefined {
 }
 
 function spotifyFields({ artist, genre, energy, milliseconds = '' }: Cells): RawTrack {
-  // From 0 to 1, and the smallest with an exponent.
-  const level = energy ? Number(energy.replace(',', '.')) : NaN;
+  const level = numberIn(energy) ?? NaN;
   const wholeMilliseconds = milliseconds.replace(/[\s.,'](?=\d{3})/g, '');
   return {
     artist: artist?.replace(/; ?/g, ', ').replaceAll('\\,', ','),
     genre: genre?.split(',', 1)[0],
+    // Spotify's energy runs from 0 to 1.
     energy: level <= 1 ? Math.max(ENERGY_RANGE.min, Math.round(level * ENERGY_RANGE.max)) : level,
-    durationSeconds: (leadingNumber(wholeMilliseconds) ?? 0) / 1000,
+    durationSeconds: (numberIn(wholeMilliseconds) ?? 0) / 1000,
   };
 }
 
@@ -35,9 +46,9 @@ export function rawTrackOf(cells: Cells): RawTrack {
     title: cells.title,
     artist: cells.artist,
     mix: cells.mix,
-    bpm: leadingNumber(cells.bpm),
+    bpm: numberIn(cells.bpm),
     key: keyOf(cells),
-    energy: leadingNumber(cells.energy),
+    energy: numberIn(cells.energy),
     genre: cells.genre,
     mood: cells.mood,
     comment: cells.notes,

@@ -13,7 +13,9 @@ export const HEADER_SEARCH_ROWS = 25;
 
 export function addRow(rows: Row[], untrimmed: readonly string[], line?: number): void {
   const cells = untrimmed.map((cell) => cell.trim());
-  if (cells.some(Boolean)) rows.push({ cells, line });
+  // A table pasted from a chat comes between lines of backticks.
+  if (cells.some(Boolean) && !(cells.length === 1 && cells[0]?.startsWith('```')))
+    rows.push({ cells, line });
   if (rows.length > FILE_LIMITS.tracks + HEADER_SEARCH_ROWS) throw new FileError('tooManyTracks');
 }
 

@@ -6,7 +6,7 @@ import { forEachPaced } from '../pacer';
 import type { DateOrder, ReadResult, TextFile } from '../reading';
 import { readSeconds } from '../values';
 import type { Cells } from './columns';
-import { interpretRow } from './rowTrack';
+import { interpretRow, isTotal } from './rowTrack';
 
 interface Play {
   track: number;
@@ -63,6 +63,7 @@ export async function readSeratoHistory(
   const collection = emptyCollection();
   const listed: Play[] = [];
   await forEachPaced(rows, pace, (cells) => {
+    if (cells === rows.at(-1) && isTotal(cells)) return;
     const track = addTrack(collection, interpretRow(cells));
     if (track !== undefined) listed.push({ track, clock: readClock(cells.startTime) });
   });

@@ -7,6 +7,7 @@ export const fileErrors = {
   tooDeep: 'This file is nested more than {{depth, number}} levels deep, which no export is.',
   tooManyTracks: 'This file has over {{tracks, number}} tracks. Export it in smaller parts.',
   noTracks: 'There are no tracks in this file.',
+  noTitles: 'None of the tracks in this file has a title.',
   truncated: 'This file is cut short. Export or copy it again.',
   brokenXml: 'The XML is damaged. Export the file again.',
   openQuote: 'A quotation mark is never closed. The file may be cut short.',
