@@ -8,6 +8,7 @@ import { DEFAULT_LIMITS } from '../../server/limits';
 import { createLogger } from '../../server/logger';
 import { migrate } from '../../server/migrate';
 import { serve } from '../../server/serve';
+import { devStoreVerifier } from '../store/verifier';
 import { createDatabaseIfMissing, localDatabaseUrl } from './postgres';
 import { terminalMailer } from './terminalMailer';
 
@@ -25,7 +26,7 @@ export async function startDevServer(
   const context: Context = {
     pool: createPool(databaseUrl, logger),
     mailer: terminalMailer,
-    verifiers: [],
+    verifiers: [devStoreVerifier],
     clock: Date.now,
     logger,
     authSecret: 'a secret that only development uses',

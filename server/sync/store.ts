@@ -13,7 +13,8 @@ const LOCK_ACCOUNT = 'SELECT version, stored_bytes FROM users WHERE id = $1 FOR 
 const MERGE = `
   WITH sent (entity, id, updated_at, device_id, is_tombstone, is_deleted, payload, place) AS (
     SELECT * FROM unnest(
-      $6::text[], $7::uuid[], $8::text[], $9::text[], $10::bool[], $11::bool[], $12::text[]
+      $6::text[], $7::uuid[], $8::text[], $9::text[], $10::bool[], $11::bool[],
+      string_to_array($12, chr(10))
     ) WITH ORDINALITY
   ),
   judged AS (
@@ -95,7 +96,8 @@ export async function storeChanges(
     changes.map(({ op }) => op === 'delete'),
     changes.map(({ op, payload }) => op === 'upsert' && payload.deletedAt !== undefined),
     // This escapes NUL and lone surrogates, which unknown fields may hold and PostgreSQL may not.
-    changes.map(({ payload }) => JSON.stringify(payload)),
+    // Lines are much quicker to send than an array, in which every quote needs escaping again.
+    changes.map(({ payload }) => JSON.stringify(payload)).join('\n'),
   ];
 
   const { rows } = await inTransaction(pool, async (client) => {

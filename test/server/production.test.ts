@@ -1,6 +1,7 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { withDatabase } from '../../dev/server/postgres';
+import { DEV_RECEIPT_PREFIX } from '../../dev/store/receipt';
 import { call, signIn } from '../support/serverClient';
 import { aStore, aTransaction, BUNDLE_ID, PRODUCT_ID } from './support/appStore';
 import { saved } from './support/changes';
@@ -70,22 +71,26 @@ it('says what is wrong when it cannot start', async () => {
   ]);
 });
 
-it.each(['DER', 'PEM'])('verifies receipts against a %s root named in .env', async (form) => {
-  const store = await aStore();
-  const root = form === 'DER' ? Buffer.from(store.root.rawData) : store.root.toString('pem');
-  writeFileSync(inFolder('root.cer'), root);
-  writeFileSync(
-    inFolder('.env'),
-    `APP_STORE_ROOT_CERTIFICATE=root.cer\nAPP_STORE_BUNDLE_ID=${BUNDLE_ID}\nAPP_STORE_PRODUCT_IDS=${PRODUCT_ID}\n`,
-  );
-  const dj = await signIn(await use(deployment.start().finally(() => rmSync(inFolder('.env')))));
-  const verify = (receipt: string) => dj.send('POST /entitlement/verify', { receipt });
-  const transaction = aTransaction(dj.user.id, Date.now());
+describe.each(['DER', 'PEM'])('with a %s root named in .env', (form) => {
+  it("verifies the App Store's receipts, and refuses the sandbox's and the dev store's", async () => {
+    const store = await aStore();
+    const root = form === 'DER' ? Buffer.from(store.root.rawData) : store.root.toString('pem');
+    writeFileSync(inFolder('root.cer'), root);
+    writeFileSync(
+      inFolder('.env'),
+      `APP_STORE_ROOT_CERTIFICATE=root.cer\nAPP_STORE_BUNDLE_ID=${BUNDLE_ID}\nAPP_STORE_PRODUCT_IDS=${PRODUCT_ID}\n`,
+    );
+    const dj = await signIn(await use(deployment.start().finally(() => rmSync(inFolder('.env')))));
+    const verify = (receipt: string) => dj.send('POST /entitlement/verify', { receipt });
+    const transaction = aTransaction(dj.user.id, Date.now());
 
-  expect((await verify(store.sign({ ...transaction, environment: 'Sandbox' }))).code).toBe(
-    'invalid_receipt',
-  );
-  expect((await verify(store.sign(transaction))).body.plan).toBe('pro');
+    expect((await verify(store.sign({ ...transaction, environment: 'Sandbox' }))).code).toBe(
+      'invalid_receipt',
+    );
+    expect((await verify(DEV_RECEIPT_PREFIX + dj.user.id)).code).toBe('invalid_receipt');
+    expect((await dj.pull()).plan).toBe('free');
+    expect((await verify(store.sign(transaction))).body.plan).toBe('pro');
+  });
 });
 
 it("takes the operator's commands while it runs", async () => {

@@ -93,7 +93,7 @@ describe.each(BOTH_SERVERS)('pushing to the %s server', (_name, start) => {
   });
 
   it('keeps unknown fields as they are, and cleans known text', async () => {
-    const odd = 'nul\0 half\ud83d "quote" \\u0000 {a,b} \'; DROP TABLE records; -- 🎧';
+    const odd = 'nul\0 half\ud83d "quote"\n \\u0000 {a,b} \'; DROP TABLE records; -- 🎧';
     const unknown = { cues: [{ at: 1.5, label: odd, colour: null }], [odd]: 'NULL' };
     await dj.push([saved('Glue', { ...unknown, artist: 'Bi\0ce\udc00p', notes: 'Ma\u0308nner' })]);
     expect(await held()).toEqual([
