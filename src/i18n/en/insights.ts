@@ -1,1 +1,33 @@
-export const insights = {} as const;
+export const insights = {
+  title: 'Insights',
+  empty: 'Nothing to chart yet',
+  emptyBody: 'Add your tracks to see their keys, tempos and energy, and what you play most.',
+  import: 'Import tracks',
+  number: '{{value, number}}',
+  thousands: '{{value, number}}k',
+  bar_one: '{{name}}: {{count, number}} track',
+  bar_other: '{{name}}: {{count, number}} tracks',
+  keys: {
+    title: 'Keys',
+    used: '{{used}} of 24',
+    commonest: 'top key',
+    missing: 'with no key',
+    none: 'No track has a key yet. Import an analysed library, or set keys as you edit tracks.',
+  },
+  tempo: {
+    title: 'Tempo',
+    axes: 'tracks by BPM',
+    band: '{{min}} to {{max}} BPM',
+    under: 'Under {{max}} BPM',
+    from: '{{min}} BPM and over',
+    usual: 'typical BPM',
+    missing: 'with no BPM',
+    none: 'No track has a BPM yet. Import an analysed library, or tap the tempo as you edit.',
+  },
+  energy: {
+    axes: 'tracks by level',
+    commonest: 'most common',
+    missing: 'not rated',
+    none: 'Rate your tracks from 1 to 10 to see how they spread from warm-up to peak time.',
+  },
+} as const;
