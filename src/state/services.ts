@@ -1,6 +1,6 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { DatabaseFiles } from '@/database/connection';
-import type { Billing } from '@/services/billing/billing';
+import type { Billing } from '@/domain/billing';
 
 /** Draws one banner, and calls `onFail` if it has none to show. */
 export type AdSlot = ComponentType<{ onFail(): void }>;

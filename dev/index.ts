@@ -1,0 +1,11 @@
+import '@expo/metro-runtime';
+import { API_URL } from '@/platform/apiUrl';
+import { start } from '@/start';
+import { PlaceholderAd } from './PlaceholderAd';
+import { createDevStore } from './store/devStore';
+
+start({
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? API_URL,
+  billing: createDevStore(),
+  AdSlot: PlaceholderAd,
+});

@@ -1,0 +1,10 @@
+const { dirname } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { resolver } = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [dirname(__dirname)];
+config.resolver.assetExts = resolver.assetExts;
+
+module.exports = config;

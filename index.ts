@@ -1,0 +1,7 @@
+import '@expo/metro-runtime';
+import { HouseBanner } from '@/components/plan/HouseBanner';
+import { API_URL } from '@/platform/apiUrl';
+import { deviceBilling } from '@/platform/billing';
+import { start } from '@/start';
+
+start({ apiUrl: API_URL, billing: deviceBilling(), AdSlot: HouseBanner });

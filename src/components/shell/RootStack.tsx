@@ -1,0 +1,31 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ToastHost } from '@/components/ui';
+import { useNeedsWelcome } from '@/state/account';
+import { useStoreUpdates } from '@/state/billing';
+import { useDailyPurge } from '@/state/useDailyPurge';
+
+const MODALS = ['edit-track', 'import', 'paywall', 'sign-in'];
+
+/** The app, once a notebook is open. */
+export function RootStack(): ReactNode {
+  const needsWelcome = useNeedsWelcome();
+  useDailyPurge();
+  useStoreUpdates();
+
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={!needsWelcome}>
+          <Stack.Screen name="index" />
+          <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
+          {MODALS.map((name) => (
+            <Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
+          ))}
+        </Stack.Protected>
+        <Stack.Screen name="welcome" options={{ animation: 'none' }} />
+      </Stack>
+      <ToastHost />
+    </>
+  );
+}

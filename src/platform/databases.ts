@@ -1,0 +1,1 @@
+export { sqliteFiles as databases } from './sqliteFiles';
