@@ -1,12 +1,13 @@
 import fc from 'fast-check';
+import { compareCandidates, fitBetween } from '@/domain/fit';
 import { findGenre, findGenreByName } from '@/domain/genres';
 import { derivedId } from '@/domain/ids';
 import { CAMELOT_KEYS } from '@/domain/keys';
 import { createLibrary, withChanges } from '@/domain/library';
-import { searchTracks } from '@/domain/search';
+import { rangeBetween, searchTracks } from '@/domain/search';
 import { searchEntries } from '@/domain/searchIndex';
 import { foldForSearch } from '@/domain/text';
-import { SORT_FIELDS } from '@/domain/trackOrder';
+import { entriesByFit, SORT_FIELDS } from '@/domain/trackOrder';
 import { aTrack, libraryOf, STAMP } from '../../support/records';
 
 const genreId = (name) => findGenreByName(createLibrary(), name).id;
@@ -68,6 +69,12 @@ describe('filters and orders', () => {
     expect(titles(library, { filters }).join('')).toBe(kept);
   });
 
+  it('takes the ends of a range in either order', () => {
+    expect(rangeBetween(128, 120)).toEqual({ min: 120, max: 128 });
+    expect(rangeBetween(undefined, 120)).toEqual({ max: 120 });
+    expect(rangeBetween()).toBeUndefined();
+  });
+
   it.each([
     ['title', 'aBÇd', 'dÇBa'],
     ['artist', 'ÇaBd', 'BaÇd'],
@@ -125,6 +132,19 @@ describe('the index', () => {
             expect(searchTracks(followed, query)).toEqual(searchTracks(fresh, query));
           }
         });
+      }),
+    );
+  });
+
+  it('ranks by fit as the Mix Assistant does', () => {
+    const from = { bpm: 121, camelotKey: '8A' };
+    fc.assert(
+      fc.property(changes, (history) => {
+        const ranked = entriesByFit(createLibrary(history), from, 6).map(({ track }) => ({
+          track,
+          fit: fitBetween(from, track, 6),
+        }));
+        expect([...ranked].reverse().sort(compareCandidates)).toEqual(ranked);
       }),
     );
   });
