@@ -21,13 +21,15 @@ export function rangeBetween(min?: number, max?: number): NumberRange | undefine
     : { min, max };
 }
 
+const OPTIONAL_FIELDS = { key: 'camelotKey', bpm: 'bpm', energy: 'energy' } as const;
+
 /** A track must pass every filter that is set, and may have any one of the values in a list. */
 export interface TrackFilters {
   genreIds?: readonly string[];
   keys?: readonly CamelotKey[];
   bpm?: NumberRange;
   energy?: number;
-  missing?: 'key' | 'bpm';
+  missing?: keyof typeof OPTIONAL_FIELDS;
 }
 
 export interface TrackQuery {
@@ -52,8 +54,7 @@ function conditionsOf(library: Library, filters: TrackFilters): Condition[] {
     conditions.push(({ bpm }) => bpm !== undefined && bpm >= min && bpm <= max);
   }
   if (energy !== undefined) conditions.push((track) => track.energy === energy);
-  if (missing === 'key') conditions.push((track) => track.camelotKey === undefined);
-  if (missing === 'bpm') conditions.push((track) => track.bpm === undefined);
+  if (missing) conditions.push((track) => track[OPTIONAL_FIELDS[missing]] === undefined);
   return conditions;
 }
 

@@ -48,7 +48,7 @@ export const library = {
     from: '{{min}}+',
     upTo: 'Up to {{max}}',
     apply: 'Apply',
-    missing: { key: 'No key', bpm: 'No BPM' },
+    missing: { key: 'No key', bpm: 'No BPM', energy: 'No energy' },
   },
   sort: {
     label: 'Sort by',

@@ -65,6 +65,7 @@ describe('filters and orders', () => {
     [{ energy: 7 }, 'a'],
     [{ missing: 'key' }, 'd'],
     [{ missing: 'bpm' }, 'd'],
+    [{ missing: 'energy' }, 'd'],
   ])('%j keeps %j', (filters, kept) => {
     expect(titles(library, { filters }).join('')).toBe(kept);
   });
