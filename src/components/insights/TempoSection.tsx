@@ -8,9 +8,9 @@ import { ChartSection } from './ChartSection';
 import { formatCount, formatShortCount } from './figures';
 import { Hint } from './Hint';
 
-function nameBand({ min, max }: NumberRange): { short: string; full: string } {
+function nameBand({ min = 0, max }: NumberRange): { short: string; full: string } {
   if (max === undefined) return { short: `${min}+`, full: t('insights.tempo.from', { min }) };
-  if (min !== undefined) return { short: `${min}`, full: t('insights.tempo.band', { min, max }) };
+  if (min > 0) return { short: `${min}`, full: t('insights.tempo.band', { min, max }) };
   return { short: `<${Math.ceil(max)}`, full: t('insights.tempo.under', { max: Math.ceil(max) }) };
 }
 
