@@ -1,4 +1,6 @@
 import type * as z from 'zod';
+import { MAX_LENGTH } from '@/domain/records';
+import { NotesTooLongError } from '@/services/mergeTracks';
 import { MissingRecordError } from '@/services/notebook';
 import { t } from '.';
 
@@ -24,6 +26,9 @@ export const describeIssue: z.core.$ZodErrorMap = (issue) => {
 /** What to say of an action that failed. */
 export function describeFailure(error: unknown): string {
   if (error instanceof MissingRecordError) return t('common.failure.missing');
+  if (error instanceof NotesTooLongError) {
+    return t('library.duplicates.notesTooLong', { max: MAX_LENGTH.note });
+  }
   const full = /disk is full|quota/i.test(String(error));
   return t(full ? 'common.failure.full' : 'common.failure.unknown');
 }
