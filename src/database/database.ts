@@ -1,3 +1,4 @@
+import { oneAtATime } from '@/domain/oneAtATime';
 import type { SqlConnection } from './connection';
 import { migrate } from './migrations';
 
@@ -19,13 +20,7 @@ const TUNING = `
 
 export async function openDatabase(sql: SqlConnection): Promise<Database> {
   // Overlapping transactions on one connection would run into each other, so all wait in line.
-  let line: Promise<unknown> = Promise.resolve();
-
-  function inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const turn = line.then(task);
-    line = turn.catch(() => undefined);
-    return turn;
-  }
+  const inTurn = oneAtATime();
 
   async function atomically<T>(work: (sql: SqlConnection) => Promise<T>): Promise<T> {
     await sql.execAsync('BEGIN');
