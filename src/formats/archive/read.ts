@@ -1,0 +1,107 @@
+import { parse as parseSlowly } from 'lossless-json';
+import * as z from 'zod';
+import { FileError } from '../fileError';
+import { createPacer } from '../pacer';
+import type { ReadOptions } from '../reading';
+import { visitTrackIds } from './references';
+import {
+  ARCHIVE_FORMAT,
+  ARCHIVE_VERSION,
+  outlineSchema,
+  PARTS,
+  type Archive,
+  type ListName,
+} from './schema';
+
+const signatureSchema = z.object({ format: z.literal(ARCHIVE_FORMAT) });
+const newerSchema = z.object({ version: z.int().gt(ARCHIVE_VERSION) });
+
+// Engines word JSON.parse's errors differently, and Hermes gives no position.
+function locateSyntaxError(text: string): FileError {
+  try {
+    parseSlowly(text);
+  } catch (error) {
+    const position = Number(/at position (\d+)$/.exec(String(error))?.[1]);
+    if (position >= text.trimEnd().length) return new FileError('truncated');
+    if (position >= 0) {
+      return new FileError('brokenJson', { line: text.slice(0, position).split('\n').length });
+    }
+  }
+  return new FileError('tooDeep');
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw locateSyntaxError(text);
+  }
+}
+
+function refuse(path: PropertyKey[], detail: string | undefined): never {
+  throw new FileError('schema', { field: z.core.toDotPath(path), detail });
+}
+
+function validate<T>(schema: z.ZodType<T>, value: unknown, path: PropertyKey[]): T {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  const stray = issue?.code === 'unrecognized_keys' ? issue.keys.slice(0, 1) : [];
+  return refuse([...path, ...(issue?.path ?? []), ...stray], issue?.message);
+}
+
+function checkIds(archive: Archive): void {
+  const seen = new Set<string>();
+  const claim = (items: readonly { id: string }[], ...path: PropertyKey[]): void =>
+    items.forEach(({ id }, at) => {
+      if (seen.has(id)) refuse([...path, at, 'id'], 'This id is used twice');
+      seen.add(id);
+    });
+
+  claim(archive.tracks, 'tracks');
+  claim(archive.removedTracks, 'removedTracks');
+  visitTrackIds(archive, (id, path) => {
+    if (!seen.has(id)) refuse(path, 'The file has no track with this id');
+  });
+  archive.matches.forEach(({ fromTrackId, toTrackId }, at) => {
+    if (fromTrackId === toTrackId) refuse(['matches', at], 'A track cannot mix into itself');
+  });
+  for (const list of ['genres', 'playlists', 'sets', 'sessions'] as const) {
+    claim(archive[list], list);
+  }
+  archive.sessions.forEach(({ entries }, at) => claim(entries, 'sessions', at, 'entries'));
+}
+
+/** Reads all of a Blendline file or none of it: the first fault is thrown with its line or field. */
+export async function readArchive(text: string, options: ReadOptions = {}): Promise<Archive> {
+  const json = parseJson(text);
+  if (!signatureSchema.safeParse(json).success) throw new FileError('unsupported');
+  if (newerSchema.safeParse(json).success) throw new FileError('newerVersion');
+  const outline = validate(outlineSchema, json, []);
+
+  const pace = createPacer(options);
+  const total = Object.values(outline).filter(Array.isArray).flat().length;
+  let done = 0;
+
+  async function readList<T>(name: ListName, schema: z.ZodType<T>): Promise<T[]> {
+    const items: T[] = [];
+    for (const item of outline[name]) {
+      items.push(validate(schema, item, [name, items.length]));
+      await pace(++done / total);
+    }
+    return items;
+  }
+
+  const archive: Archive = {
+    ...outline,
+    genres: await readList('genres', PARTS.genre),
+    tracks: await readList('tracks', PARTS.track),
+    removedTracks: await readList('removedTracks', PARTS.removedTrack),
+    matches: await readList('matches', PARTS.match),
+    playlists: await readList('playlists', PARTS.playlist),
+    sets: await readList('sets', PARTS.set),
+    sessions: await readList('sessions', PARTS.session),
+  };
+  checkIds(archive);
+  return archive;
+}
