@@ -1,0 +1,148 @@
+import { groupBy } from '@/domain/groupBy';
+import type { Library } from '@/domain/library';
+import type { Track } from '@/domain/records';
+import { cleanText } from '@/domain/text';
+import { liveTracks, resolveTrackId, trackIdentity } from '@/domain/tracks';
+import { forEachPaced, type Pacer } from '@/formats/pacer';
+import type { Corrections } from './choices';
+import type { TrackItem, TrackPlace } from './contents';
+import { isFreeId, isPlaceholder } from './restoring';
+
+/** Tracks of one name whose lengths differ by more than this are taken for different versions. */
+const SAME_LENGTH_SECONDS = 30;
+
+/** The one track that some rows stand for: a live one, or one to be made. */
+export interface Target {
+  id: string;
+  stored?: Track;
+  durationSeconds: number | undefined;
+}
+
+export interface TrackLink {
+  item: TrackItem;
+  /** The item with the user's edits. */
+  track: TrackItem;
+  target: Target;
+  /** A track with the same title and artist. Both are kept when it is not the target. */
+  twin?: Target;
+}
+
+export interface TrackLinks {
+  rows: ReadonlyMap<TrackPlace, TrackLink>;
+  /** The id that a row, or an id in one of Blendline's files, has in this library. */
+  idOf(place: TrackPlace): string;
+}
+
+export interface LinkContext {
+  library: Library;
+  corrections: Corrections;
+  newId(): string;
+  pace: Pacer;
+}
+
+/** An imported track keeps this as its `sourceKey`, so it is still found once its title is fixed. */
+export function nameKey({ title = '', artist }: { title?: string; artist?: string }): string {
+  return cleanText(`name:${trackIdentity({ title, artist })}`);
+}
+
+function sameVersion(twins: readonly Target[], seconds: number | undefined): Target | undefined {
+  if (seconds === undefined) return twins[0];
+  const gap = (twin: Target): number => Math.abs((twin.durationSeconds ?? seconds) - seconds);
+  return (
+    twins.find((twin) => twin.durationSeconds === seconds) ??
+    twins.find((twin) => gap(twin) <= SAME_LENGTH_SECONDS) ??
+    twins.find((twin) => twin.stored?.mergedKeys !== undefined)
+  );
+}
+
+/** A new track keeps its exported id if that is free, or else takes its placeholder's. */
+function createIdSource({
+  library,
+  newId,
+}: LinkContext): (item: TrackItem, name: string) => string {
+  const tombstones = Array.from(library.tables.track.tombstones.values());
+  const placeholders = groupBy(tombstones.filter(isPlaceholder), nameKey);
+  const given = new Set<string>();
+
+  return ({ id: exported }, name) => {
+    const keepsId = exported !== undefined && isFreeId(library, 'track', exported);
+    const id = keepsId ? exported : placeholders.get(name)?.shift()?.id;
+    if (id === undefined || given.has(id)) return newId();
+    given.add(id);
+    return id;
+  };
+}
+
+/** Finds what each row is the same as: by id, then by path, then by title and artist. */
+export async function linkTracks(
+  items: readonly TrackItem[],
+  context: LinkContext,
+): Promise<TrackLinks> {
+  const { library, corrections, pace } = context;
+  const idFor = createIdSource(context);
+  const targets = new Map<string | undefined, Target[]>();
+  const exported = new Set<Target>();
+  const rows = new Map<TrackPlace, TrackLink>();
+
+  function index(target: Target, keys: readonly (string | undefined)[]): void {
+    for (const key of keys) {
+      if (!key) continue;
+      const found = targets.get(key);
+      if (!found) targets.set(key, [target]);
+      else if (!found.includes(target)) found.push(target);
+    }
+  }
+
+  const findById = (id: string): Target | undefined =>
+    (targets.get(resolveTrackId(library, id)) ?? targets.get(id))?.[0];
+
+  // Two tracks that were apart in a Blendline library stay apart, however alike they are.
+  function findAll(key: string | undefined, item: TrackItem): Target[] {
+    const found = targets.get(key) ?? [];
+    return item.id === undefined ? found : found.filter((target) => !exported.has(target));
+  }
+
+  function link(item: TrackItem, track: TrackItem): TrackLink {
+    const known = (item.id && findById(item.id)) || findAll(item.location, item)[0];
+    if (known) return { item, track, target: known };
+
+    const name = nameKey(track);
+    const twins = findAll(name, item);
+    const same = sameVersion(twins, track.durationSeconds);
+    const twin = same ?? twins[0];
+    const keepBoth = corrections.keepBoth.get(item) ?? !same;
+    if (twin && !keepBoth) return { item, track, target: twin, twin };
+
+    const target = { id: idFor(item, name), durationSeconds: track.durationSeconds };
+    index(target, [name]);
+    if (item.id !== undefined) exported.add(target);
+    return { item, track, target, twin };
+  }
+
+  // Ids come first, so that an id finds its own track before a copy that was imported from it.
+  const live: Required<Target>[] = [];
+  await forEachPaced(liveTracks(library), pace, (stored) => {
+    const target = { id: stored.id, stored, durationSeconds: stored.durationSeconds };
+    targets.set(stored.id, [target]);
+    live.push(target);
+  });
+  await forEachPaced(live, pace, (target) => {
+    const { sourceKey, location, mergedKeys = [] } = target.stored;
+    index(target, [location, nameKey(target.stored), sourceKey, ...mergedKeys]);
+  });
+
+  await forEachPaced(items, pace, (item) => {
+    const track = corrections.edits.get(item) ?? item;
+    const row = link(item, track);
+    row.target.durationSeconds ??= track.durationSeconds;
+    index(row.target, [item.id, item.location]);
+    rows.set(item, row);
+  });
+
+  function idOf(place: TrackPlace): string {
+    if (typeof place === 'string') return findById(place)?.id ?? resolveTrackId(library, place);
+    return (rows.get(place) as TrackLink).target.id;
+  }
+
+  return { rows, idOf };
+}
