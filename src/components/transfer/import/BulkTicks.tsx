@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Button, Column, Row, Text } from '@/components/ui';
+import { t } from '@/i18n';
+import { freeRoom, type PlannedRow } from '@/services/import/plan';
+import { usePlan } from '@/state/notebook';
+import type { Preview } from './usePreview';
+
+interface BulkTicksProps {
+  preview: Preview;
+  shown: readonly PlannedRow[];
+}
+
+/** Ticks or unticks the rows in view. On the free plan it ticks no more than there is room for. */
+export function BulkTicks({ preview: { plan, tick }, shown }: BulkTicksProps): ReactNode {
+  const room = usePlan() === 'free' ? freeRoom(plan, 'track') - plan.growth.track : Infinity;
+  if (shown.length === 0) return null;
+
+  const ticking = !shown.some((row) => row.planned);
+  const unknown = ticking
+    ? shown.filter(({ link }) => !link.target.stored && !link.item.factorySample)
+    : [];
+  const capped = room > 0 && unknown.length > room;
+  const rows = capped ? unknown.slice(0, room) : shown;
+  const label = capped
+    ? t('transfer.rows.tickFirst', { count: room })
+    : t(ticking ? 'transfer.rows.tickAll' : 'transfer.rows.untickAll');
+
+  return (
+    <Row gap="sm">
+      <Column fill>
+        <Text color="secondary">{t('transfer.rows.hint')}</Text>
+      </Column>
+      <Button
+        variant="plain"
+        label={label}
+        onPress={() =>
+          tick(
+            rows.map(({ link }) => link.item),
+            ticking,
+          )
+        }
+      />
+    </Row>
+  );
+}

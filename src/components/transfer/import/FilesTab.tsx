@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { List } from '@/components/ui';
+import { byUrgency } from '@/services/import/pickedFiles';
+import { FileRow } from './FileRow';
+import type { PickedFiles } from './usePickedFiles';
+import type { Preview } from './usePreview';
+
+interface FilesTabProps {
+  picked: PickedFiles;
+  preview: Preview;
+  header: ReactElement | null;
+}
+
+export function FilesTab({ picked, preview, header }: FilesTabProps): ReactNode {
+  return (
+    <List
+      data={byUrgency(picked.files)}
+      keyExtractor={(_, index) => String(index)}
+      renderItem={({ item }) => <FileRow file={item} picked={picked} preview={preview} />}
+      ListHeaderComponent={header}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { Choice, Column, EmptyState, List, SearchField } from '@/components/ui';
+import { t } from '@/i18n';
+import type { TrackItem } from '@/services/import/contents';
+import { findRows, ROW_FILTERS, type RowFilter } from '@/services/import/rowFilters';
+import { BulkTicks } from './BulkTicks';
+import { EditRowDialog } from './EditRowDialog';
+import { PreviewRow, usePreviewRowHeight } from './PreviewRow';
+import type { Preview } from './usePreview';
+
+/** Up to this many rows are taken in at a glance, and need no search or filters. */
+const FEW_ROWS = 8;
+
+interface TracksTabProps {
+  preview: Preview;
+  header: ReactElement | null;
+}
+
+export function TracksTab({ preview, header }: TracksTabProps): ReactNode {
+  const { rows, links } = preview.plan;
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<RowFilter>('all');
+  const [editing, setEditing] = useState<TrackItem>();
+  const rowHeight = usePreviewRowHeight();
+  const shown = findRows(rows, filter, useDeferredValue(query));
+  const edited = editing && links.tracks.rows.get(editing);
+
+  const filters = (Object.keys(ROW_FILTERS) as RowFilter[])
+    .map((value) => ({ value, count: rows.filter(ROW_FILTERS[value]).length }))
+    .filter(
+      ({ value, count }) =>
+        value === 'all' || value === filter || (count > 0 && count < rows.length),
+    )
+    .map(({ value, count }) => ({ value, label: t(`transfer.rows.filter.${value}`, { count }) }));
+
+  return (
+    <>
+      <List
+        data={shown}
+        keyExtractor={(_, index) => String(index)}
+        estimatedItemSize={rowHeight}
+        getFixedItemSize={() => rowHeight}
+        renderItem={({ item: row }) => (
+          <PreviewRow row={row} onEdit={setEditing} onTick={preview.tick} />
+        )}
+        ListHeaderComponent={
+          <>
+            {header}
+            {(rows.length > FEW_ROWS || shown.length < rows.length) && (
+              <Column padX="lg" padY="sm" gap="xs">
+                <SearchField
+                  placeholder={t('track.search')}
+                  value={query}
+                  onChangeText={setQuery}
+                />
+                {filters.length > 1 && (
+                  <Choice
+                    label={t('transfer.rows.show')}
+                    options={filters}
+                    value={filter}
+                    onChange={setFilter}
+                  />
+                )}
+                <BulkTicks preview={preview} shown={shown} />
+              </Column>
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title={t('transfer.rows.nothingFound')}
+            body={t('transfer.rows.nothingFoundBody')}
+          />
+        }
+      />
+      {edited && (
+        <EditRowDialog link={edited} preview={preview} onClose={() => setEditing(undefined)} />
+      )}
+    </>
+  );
+}
