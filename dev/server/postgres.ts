@@ -10,7 +10,7 @@ export function withDatabase(url: string, name: string): string {
   return Object.assign(new URL(url), { pathname: name }).href;
 }
 
-async function run(connectionString: string, statement: string): Promise<void> {
+export async function runSql(connectionString: string, statement: string): Promise<void> {
   const client = new Client({ connectionString, connectionTimeoutMillis: 10_000 });
   await client.connect();
   await client.query(statement).finally(() => client.end());
@@ -18,7 +18,7 @@ async function run(connectionString: string, statement: string): Promise<void> {
 
 async function failsWith(code: string, url: string): Promise<boolean> {
   try {
-    await run(url, 'SELECT 1');
+    await runSql(url, 'SELECT 1');
     return false;
   } catch (error) {
     if (error instanceof DatabaseError && error.code === code) return true;
@@ -42,10 +42,13 @@ export async function localDatabaseUrl(): Promise<string> {
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
   if (await failsWith(NO_SUCH_DATABASE, url)) {
-    await run(withDatabase(url, 'postgres'), `CREATE DATABASE ${nameIn(url)}`);
+    await runSql(withDatabase(url, 'postgres'), `CREATE DATABASE ${nameIn(url)}`);
   }
 }
 
 export function dropDatabase(url: string): Promise<void> {
-  return run(withDatabase(url, 'postgres'), `DROP DATABASE IF EXISTS ${nameIn(url)} WITH (FORCE)`);
+  return runSql(
+    withDatabase(url, 'postgres'),
+    `DROP DATABASE IF EXISTS ${nameIn(url)} WITH (FORCE)`,
+  );
 }

@@ -1,4 +1,5 @@
 import { CODE_LENGTH, emailSchema } from '@/domain/api';
+import { runSql } from '../../dev/server/postgres';
 import { createApp, type AppOptions } from '../../server/app';
 import type { Context } from '../../server/context';
 import { createPool, inTransaction } from '../../server/database';
@@ -16,6 +17,8 @@ export interface ServerOptions
   extends AppOptions, Partial<Pick<Context, 'clock' | 'verifiers' | 'mailer' | 'logger'>> {
   port?: number;
   limits?: Partial<Limits>;
+  /** SQL to restore before the migrations run. */
+  dump?: string;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
@@ -37,6 +40,7 @@ export function codeIn(mails: readonly Pick<Mail, 'to' | 'text'>[], email: strin
 /** The real server in this process, on a free loopback port and a database of its own. */
 export async function startServer(options: ServerOptions = {}) {
   const database = await createTestDatabase();
+  if (options.dump) await runSql(database.url, options.dump);
   await migrate(database.url);
 
   const mails: Mail[] = [];
