@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SignInReply, User } from '@/domain/api';
+import { oneAtATime } from '@/domain/oneAtATime';
 import { createApi } from '../api';
 import { CLOCK_OFFSET, type Notebook } from '../notebook';
 import { openCopy, removeCopy, withCopy, type Device } from './copies';
@@ -35,13 +36,7 @@ export function createAccounts(device: Device): Accounts {
   const { setState, ...store } = createStore<AccountsState>(() => ({ status: 'starting' }));
   const server = { url: device.apiUrl, fetch: device.fetch };
   let registry: Registry;
-  let line: Promise<unknown> = Promise.resolve();
-
-  function inTurn(task: () => Promise<void>): Promise<void> {
-    const turn = line.then(task);
-    line = turn.catch(() => undefined);
-    return turn;
-  }
+  const inTurn = oneAtATime();
 
   function opened(): Extract<AccountsState, { status: 'open' }> {
     const state = store.getState();
