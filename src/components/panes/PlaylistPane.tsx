@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { MissingRecord } from '@/components/deleted/MissingRecord';
 import { PlaylistTracks } from '@/components/playlists/PlaylistTracks';
 import { MultiTrackPicker } from '@/components/track/MultiTrackPicker';
+import { ExportDialog } from '@/components/transfer/ExportDialog';
 import { attempt, IconButton, MenuButton, PromptDialog, TopBar } from '@/components/ui';
 import { findLive } from '@/domain/library';
 import { t } from '@/i18n';
@@ -60,6 +61,7 @@ export function PlaylistPane({ id, onClose }: PaneProps): ReactNode {
           onClose={closeDialog}
         />
       )}
+      {dialog === 'export' && <ExportDialog entity="playlist" id={id} onClose={closeDialog} />}
       {dialog === 'rename' && (
         <PromptDialog
           title={t('playlist.rename')}

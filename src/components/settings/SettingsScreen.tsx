@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { AccountSection } from '@/components/account/AccountSection';
 import { PlanSection } from '@/components/plan/PlanSection';
+import { FilesSection } from '@/components/transfer/FilesSection';
 import { Column, Header, Screen, Scroll, Text } from '@/components/ui';
 import { t } from '@/i18n';
 import { useServices } from '@/state/services';
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
           <PlanSection />
           <PreferencesSection />
           <LibrarySection />
+          <FilesSection />
           {SettingsExtra && <SettingsExtra />}
           <Column padY="lg">
             <Text variant="caption" color="faint" align="center">
