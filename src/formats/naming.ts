@@ -34,9 +34,11 @@ function splitArtist(text: string): { title: string; artist?: string } {
   return isLabel(artist) || isLabel(title) ? { title: text } : { title, artist };
 }
 
+const wordsOf = (text: string): string => ` ${foldName(text.replace(/[()[\]_]/g, ' '))} `;
+
 function withMix(title: string, mix: string): string {
   const name = mix.replace(/^\((.*)\)$/, '$1');
-  return title && name && !foldName(title).includes(foldName(name)) ? `${title} (${name})` : title;
+  return title && name && !wordsOf(title).includes(wordsOf(name)) ? `${title} (${name})` : title;
 }
 
 /** The title and artist that a DJ would give the track. The title is empty if nothing names it. */

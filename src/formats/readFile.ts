@@ -60,7 +60,7 @@ async function readText(file: TextFile): Promise<ReadResult> {
   const opening = openingLines(file.text.trimStart());
   const [first] = opening;
   if (first === undefined) throw new FileError('empty');
-  if (first.startsWith('{')) return { kind: 'archive', text: file.text };
+  if (/^(\{|\[\s*($|[[\]{"]))/.test(first)) return { kind: 'archive', text: file.text };
   if (/^<[?!a-z]/i.test(first)) return readXml(file, XML_READERS);
   if (isM3u(opening)) return readM3u(file);
   if (isCueSheet(opening)) return readCueSheet(file);

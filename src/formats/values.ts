@@ -47,6 +47,6 @@ export function readComment(comment: string | undefined): CommentParts {
   return {
     camelotKey,
     energy: leadingNumber(ENERGY_PART.exec(parts[energyAt] ?? '')?.[1]),
-    notes: words.join(' - '),
+    notes: words.join(' - ').trim(),
   };
 }

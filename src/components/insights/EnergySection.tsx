@@ -41,7 +41,11 @@ export function EnergySection({ energies }: { energies: Spread<number> }): React
           label: t('insights.energy.commonest'),
           onPress: () => show({ energy: commonest }),
         },
-        { value: formatCount(missing), label: t('insights.energy.missing') },
+        {
+          value: formatCount(missing),
+          label: t('insights.energy.missing'),
+          onPress: missing > 0 ? () => show({ missing: 'energy' }) : undefined,
+        },
       ]}
     >
       <Bars label={t('common.energy')} bars={bars} />

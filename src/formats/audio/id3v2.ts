@@ -43,7 +43,7 @@ function resynchronise(bytes: Uint8Array): Uint8Array {
 async function boundaryScore({ file, end }: Frames, at: number): Promise<number> {
   if (at >= end) return at === end ? 2 : 0;
   const next = await file.read(at, Math.min(HEADER_BYTES, end - at));
-  if (FRAME_ID.test(codeAt(next, 0, 4))) return 2;
+  if (FRAME_ID.test(codeAt(next, 0, 4)) && at + synchsafe(next, 4) < end) return 2;
   return next.every((byte) => byte === 0) ? 1 : 0;
 }
 

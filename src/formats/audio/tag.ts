@@ -56,12 +56,14 @@ export function resolveTags(tags: readonly Tag[]): RawTrack {
   const texts = (field: keyof typeof NAMES): string[] => lists(field).flat();
   const numbers = (field: keyof typeof NAMES): number[] =>
     texts(field).flatMap((text) => leadingNumber(text) ?? []);
+  // Mixed In Key keeps JSON in base64 under KEY.
+  const keys = texts('key').filter((text) => !text.startsWith('eyJ'));
 
   return {
     title: texts('title')[0],
     artist: [...new Set(lists('artist').find((names) => names.length > 0))].join(', '),
     bpm: best(numbers('bpm'), isBpm),
-    key: best(texts('key'), readKey),
+    key: best(keys, readKey),
     genre: texts('genre').map(genreName).find(Boolean),
     mood: texts('mood')[0],
     energy: best(numbers('energy'), isEnergy),

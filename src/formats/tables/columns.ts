@@ -24,8 +24,7 @@ const NAMES = {
   mood: 'mood, vibe, stimmung',
   notes: `comment, comments, notes, note, kommentar, kommentare, commentaire, commentaires,
     comentario, comentarios, commento, commenti, opmerkingen, collection notes, コメント`,
-  milliseconds: `duration (ms), track duration (ms), dauer (ms), track-dauer (ms), duración (ms),
-    duración de la canción (ms), durée (ms), durée du titre (ms)`,
+  milliseconds: 'duration ms, track duration ms',
   durationSeconds: `length (s), length, duration, duration (s), duration seconds, seconds, dauer,
     länge, durée, duración, durata, duração, duur, time, zeit, temps, tiempo, tijd, 時間, tempo`,
   location: `location, path, file path, speicherort, emplacement, ubicación, posizione, locatie,
@@ -49,6 +48,8 @@ export type Cells = Partial<Record<Column, string>>;
 const LONGEST_NAME = 60;
 
 export function foldHeading(heading: string): string {
+  // Exportify's length ends so in each of its languages.
+  if (/\(ms\)$/i.test(heading)) return 'durationms';
   return foldForSearch(heading.slice(0, LONGEST_NAME)).replace(/[\s_().:'"*-]/g, '');
 }
 

@@ -61,7 +61,8 @@ export async function readTable(whole: TextFile, opening: readonly string[]): Pr
   if (isOwnHeader(header)) return readOwnPlaylist(file, layout);
   const at = body.findIndex(({ cells }) => cellsOf(cells, columns).title);
   const first = cellsOf(body[at]?.cells ?? [], columns);
-  if (!isSessionRow(first)) return readTrackList(file, layout);
+  const second = cellsOf(body[at + 1]?.cells ?? [], columns);
+  if (!isSessionRow(first, second)) return readTrackList(file, layout);
   const plays = body.slice(at + 1).map(({ cells }) => cellsOf(cells, columns));
   return readSeratoHistory(file, first, plays);
 }

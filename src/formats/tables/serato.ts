@@ -14,9 +14,11 @@ interface Play {
 }
 
 /** The first row of a Serato history is the session, which has times and nothing of a track. */
-export function isSessionRow({ startTime, playtime, artist, deck, bpm }: Cells): boolean {
-  if (artist || deck || bpm) return false;
-  return startTime ? findDate(startTime) !== undefined : playtime !== undefined;
+export function isSessionRow(first: Cells, second: Cells): boolean {
+  if (first.artist || first.deck || first.bpm) return false;
+  if (first.startTime) return !!findDate(first.startTime) && !findDate(second.startTime ?? '');
+  const differs = second.deck || second.artist || findDate(first.title ?? '');
+  return first.playtime !== undefined && !!differs;
 }
 
 /** The order in which the date reads, if it has one reading or the session's end tells. */

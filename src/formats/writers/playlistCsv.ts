@@ -5,6 +5,8 @@ import { guardCell, OWN_HEADER } from '../tables/ownCsv';
 
 // Without it Excel takes the file for the system's code page, and garbles accents.
 const BYTE_ORDER_MARK = '\uFEFF';
+// Commas are quoted anyway, but a spreadsheet may split at these too.
+const SEPARATOR = /[;\t|]/;
 
 export function writePlaylistCsv(tracks: readonly OutgoingTrack[]): string {
   const rows = tracks.map((track) =>
@@ -13,6 +15,8 @@ export function writePlaylistCsv(tracks: readonly OutgoingTrack[]): string {
       return typeof value === 'string' ? guardCell(value) : value;
     }),
   );
-  const csv = Papa.unparse([OWN_HEADER, ...rows], { quotes: (cell) => typeof cell === 'string' });
+  const csv = Papa.unparse([OWN_HEADER, ...rows], {
+    quotes: (cell) => SEPARATOR.test(String(cell)),
+  });
   return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }
