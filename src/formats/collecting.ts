@@ -36,7 +36,8 @@ export function addFileList(
 
 /** A playlist inside folders. `path` ends with its own name. */
 export function playlistAt(path: readonly string[], tracks: number[]): IncomingPlaylist {
-  return { name: path.join(' / '), sourceKey: JSON.stringify(path), tracks };
+  const names = path.map((name) => cutText(name, MAX_LENGTH.name));
+  return { name: names.join(' / '), sourceKey: JSON.stringify(names), tracks };
 }
 
 // Leaves room in a key for its format and a number.

@@ -1,6 +1,6 @@
 import { ensureString } from 'ensure-string';
 import { bigEndian } from './bytes';
-import { addValues, isWanted, type Tag } from './tag';
+import { addValues, isWanted, MAX_VALUES, type Tag } from './tag';
 
 const UTF16 = 1;
 const UTF16_BIG_ENDIAN = 2;
@@ -20,7 +20,8 @@ export function isWantedFrame(id: string): boolean {
 function utf16Strings(bytes: Uint8Array, defaultOrder: string): string[] {
   const strings: string[] = [];
   let order = defaultOrder;
-  for (let start = 0, end = 0; start < bytes.length; start = end += 2) {
+  let end = 0;
+  for (let start = 0; start < bytes.length && strings.length < MAX_VALUES; start = end += 2) {
     while (end + 1 < bytes.length && bigEndian(bytes, end, 2) !== 0) end += 2;
     order = BYTE_ORDERS[bigEndian(bytes, start, 2)] ?? order;
     strings.push(end > start ? new TextDecoder(order).decode(bytes.subarray(start, end)) : '');
@@ -32,7 +33,8 @@ function readStrings(encoding: number | undefined, bytes: Uint8Array): string[] 
   if (encoding === UTF16) return utf16Strings(bytes, 'utf-16le');
   if (encoding === UTF16_BIG_ENDIAN) return utf16Strings(bytes, 'utf-16be');
   // Taggers also label UTF-8 as Latin-1.
-  return (encoding === UTF8 ? new TextDecoder().decode(bytes) : ensureString(bytes)).split('\0');
+  const text = encoding === UTF8 ? new TextDecoder().decode(bytes) : ensureString(bytes);
+  return text.split('\0', MAX_VALUES);
 }
 
 export function addFrame(tag: Tag, id: string, data: Uint8Array): void {

@@ -14,6 +14,7 @@ export interface AudioFacts {
 
 /** Longer values are cut: no field that we read is meant to hold more. */
 export const MAX_VALUE_BYTES = 16 * 1024;
+export const MAX_VALUES = 64;
 
 // Each field's names in ID3v2, in free-form tags, in M4A, in WAV and in AIFF, best first.
 const NAMES = {
@@ -37,7 +38,7 @@ export function isWanted(name: string): boolean {
 /** NULs in `text` separate several values. */
 export function addValues(tag: Tag, name: string, text: string): void {
   const values = tag.get(name.toUpperCase()) ?? [];
-  for (const value of text.split('\0')) {
+  for (const value of text.split('\0', MAX_VALUES - values.length)) {
     // `trim` takes a byte order mark for white space.
     if (value.trim() !== '') values.push(value.trim());
   }

@@ -14,7 +14,7 @@ import { leadingNumber } from '../values';
 export const EXACT_NAME = '#BLENDLINE:';
 
 const DIRECTIVE = /^#(EXTM3U|EXTINF|EXTVDJ|TIME|PLAYLIST|BLENDLINE)\b:?/i;
-const EXTINF = /^\s*(-?[\d.]*)(?:\s+[\w-]+="[^"]*")*\s*,/;
+const EXTINF = /^(-?[\d.]*)(?:\s+[\w-]+="[^"]*")*\s*,/;
 
 /** The lines that come before a path, by directive. */
 type Directives = Partial<Record<string, string>>;
@@ -96,7 +96,7 @@ export async function readM3u(file: TextFile): Promise<ReadResult> {
     const [opening, directive] = DIRECTIVE.exec(line) ?? [];
     if (opening && directive) {
       const name = directive.toUpperCase();
-      seen[name] = pending[name] = line.slice(opening.length);
+      seen[name] = pending[name] = line.slice(opening.length).trim();
     } else if (!line.startsWith('#')) {
       const track = addTrack(collection, trackOf(pending, line));
       if (track !== undefined) plays.push(playOf(pending, track));

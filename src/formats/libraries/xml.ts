@@ -16,7 +16,8 @@ export interface XmlReader {
 const SLICE_LENGTH = 64 * 1024;
 
 // Programs copy control characters from tags into their XML. They leave its structure sound.
-const HARMLESS = /disallowed character\.|malformed character entity|declaration must be at the st/;
+const HARMLESS = /disallowed character\.|malformed character entity|declaration must be at the start/;
+const MOST_FORGIVEN = 50_000;
 
 export async function readXml(
   { text, pace }: TextFile,
@@ -25,6 +26,7 @@ export async function readXml(
   const parser = new SaxesParser();
   const path: string[] = [];
   let reader: XmlReader | undefined;
+  let forgiven = 0;
 
   parser.on('opentag', ({ name, attributes }) => {
     reader ??= readersByRoot.get(name)?.();
@@ -38,7 +40,7 @@ export async function readXml(
   });
   parser.on('text', (content) => reader?.text?.(content, path.at(-1) ?? ''));
   parser.on('error', ({ message }) => {
-    if (HARMLESS.test(message)) return;
+    if (HARMLESS.test(message) && (forgiven += 1) <= MOST_FORGIVEN) return;
     throw reader ? new FileError('brokenXml', { line: parser.line }) : new FileError('unsupported');
   });
 

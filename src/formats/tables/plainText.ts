@@ -5,7 +5,6 @@ import { addRow, type Row } from './rows';
 const RULE = /^-{10,}\s*$/;
 // What a spreadsheet makes of a cell with a comma, a quote or a line break in it.
 const QUOTED_CELL = /\t"[^",\t\n]*(?:""|[,\t\n])(?:[^"]|""){0,2000}"(?:[\t\r\n]|$)/;
-const LONGEST_LINE = 8192;
 const MOST_COLUMNS = 256;
 
 /** As rekordbox wrote it: once a spreadsheet has saved it again, it is CSV with tabs. */
@@ -36,8 +35,7 @@ export function isFixedWidth(lines: readonly string[]): boolean {
 export async function fixedWidthRows(file: TextFile): Promise<Row[]> {
   const rows: Row[] = [];
   let starts: number[] | undefined;
-  await forEachLine(file, (text) => {
-    const line = text.slice(0, LONGEST_LINE);
+  await forEachLine(file, (line) => {
     if (RULE.test(line)) return;
     starts ??= Array.from(line.matchAll(/\S+(?: \S+)*/g), ({ index }) => index).slice(
       0,
