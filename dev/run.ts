@@ -13,6 +13,11 @@ function explainNoServer(error: unknown): undefined {
   DATABASE_URL (by default ${DEFAULT_DATABASE_URL}).`);
 }
 
+function readPort(text: string): number {
+  if (/^[1-9]\d*$/.test(text) && Number(text) <= 65_535) return Number(text);
+  throw new Error(`"${text}" is not a port from 1 to 65535.`);
+}
+
 async function main(): Promise<void> {
   const { values: options } = parseArgs({
     options: {
@@ -27,9 +32,9 @@ async function main(): Promise<void> {
     ? (process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? lanAddress())
     : undefined;
   const apiHost = lan ?? '127.0.0.1';
-  const apiPort = await freePort(apiHost, Number(options['api-port']));
+  const apiPort = await freePort(apiHost, readPort(options['api-port']));
   const apiUrl = `http://${apiHost}:${apiPort}`;
-  const appPort = await freePort('localhost', Number(options.port), apiPort);
+  const appPort = await freePort('localhost', readPort(options.port), apiPort);
   const appUrl = `http://localhost:${appPort}`;
 
   const appOrigins = [appUrl, `http://${apiHost}:${appPort}`];
@@ -38,6 +43,11 @@ async function main(): Promise<void> {
   console.log(`\n  Blendline  ${appUrl}`);
   if (lan) console.log(`  Phone      exp://${lan}:${appPort}`);
   if (server) console.log(`  API        ${apiUrl} (sign-in codes appear in this terminal)`);
+  if (String(appPort) !== options.port) {
+    console.log(
+      `\n  Port ${options.port} is busy. A browser keeps a separate library for each port.`,
+    );
+  }
   console.log();
 
   const expo = spawn(
