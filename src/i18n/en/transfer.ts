@@ -110,7 +110,9 @@ export const transfer = {
     answerFirst: 'Answer the question about your file first.',
   },
   limit: {
-    message: 'This adds {{wanted}}, and the free plan has room for {{room, number}} more.',
+    message_zero: 'This adds {{wanted}}, and the free plan has no room for more.',
+    message_one: 'This adds {{wanted}}, and the free plan has room for one more.',
+    message_other: 'This adds {{wanted}}, and the free plan has room for {{count, number}} more.',
     upgrade: 'See Pro',
     choose: 'Choose what to take',
   },

@@ -126,6 +126,9 @@ export function backupOf(library: Library, exportedAt: Timestamp): Archive {
     sets: Array.from(set.records.values()),
     sessions: Array.from(session.records.values()),
   };
-  const trackIds = new Set([...track.records.keys(), ...merged.map(({ id }) => id)]);
+  const trackIds = new Set([
+    ...track.records.keys(),
+    ...merged.flatMap(({ id }) => [id, resolveTrackId(library, id)]),
+  ]);
   return assemble(library, { kind: 'backup', exportedAt }, selection, trackIds);
 }

@@ -105,7 +105,10 @@ export function linkLists(
     const playlist = { ...link, date: undefined };
     if (item.entity === 'playlist' && !item.maybeHistory) return playlist;
     const night: ListLink = { ...link, entity: 'session', sourceKey: nightKey(item) };
-    const isNight = item.entity === 'session' || keyed(night).length > 0;
+    const isNight =
+      item.entity === 'session' ||
+      keyed(night).length > 0 ||
+      (/\bhistory\b/i.test(item.name ?? '') && keyed(playlist).length === 0);
     return (corrections.asHistory.get(item) ?? isNight) ? night : playlist;
   }
 

@@ -45,6 +45,13 @@ export function nameKey({ title = '', artist }: { title?: string; artist?: strin
   return cleanText(`name:${trackIdentity({ title, artist })}`);
 }
 
+// Where tracks share a key, the one with the stronger claim to it is found first.
+const KEYS_BY_STRENGTH: ((track: Track) => (string | undefined)[])[] = [
+  ({ id, location }) => [id, location],
+  ({ sourceKey, mergedKeys = [] }) => [sourceKey, ...mergedKeys],
+  (track) => [nameKey(track)],
+];
+
 function sameVersion(twins: readonly Target[], seconds: number | undefined): Target | undefined {
   if (seconds === undefined) return twins[0];
   const gap = (twin: Target): number => Math.abs((twin.durationSeconds ?? seconds) - seconds);
@@ -108,28 +115,31 @@ export async function linkTracks(
 
     const name = nameKey(track);
     const twins = findAll(name, item);
-    const same = sameVersion(twins, track.durationSeconds);
+    const bySourceKey = twins.filter(({ stored }) => stored?.sourceKey === name);
+    const { durationSeconds } = track;
+    const same = sameVersion(bySourceKey, durationSeconds) ?? sameVersion(twins, durationSeconds);
     const twin = same ?? twins[0];
     const keepBoth = corrections.keepBoth.get(item) ?? !same;
     if (twin && !keepBoth) return { item, track, target: twin, twin };
 
-    const target = { id: idFor(item, name), durationSeconds: track.durationSeconds };
+    const target = { id: idFor(item, name), durationSeconds };
     index(target, [name]);
     if (item.id !== undefined) exported.add(target);
     return { item, track, target, twin };
   }
 
-  // Ids come first, so that an id finds its own track before a copy that was imported from it.
-  const live: Required<Target>[] = [];
-  await forEachPaced(liveTracks(library), pace, (stored) => {
-    const target = { id: stored.id, stored, durationSeconds: stored.durationSeconds };
-    targets.set(stored.id, [target]);
-    live.push(target);
-  });
-  await forEachPaced(live, pace, (target) => {
-    const { sourceKey, location, mergedKeys = [] } = target.stored;
-    index(target, [location, nameKey(target.stored), sourceKey, ...mergedKeys]);
-  });
+  const live = liveTracks(library).map((stored) => ({
+    id: stored.id,
+    stored,
+    durationSeconds: stored.durationSeconds,
+  }));
+  for (const keysOf of KEYS_BY_STRENGTH) {
+    await forEachPaced(
+      live,
+      () => pace(0),
+      (target) => index(target, keysOf(target.stored)),
+    );
+  }
 
   await forEachPaced(items, pace, (item) => {
     const track = corrections.edits.get(item) ?? item;

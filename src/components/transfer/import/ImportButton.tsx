@@ -5,6 +5,7 @@ import { t } from '@/i18n';
 import { writesNothing, type ImportPlan } from '@/services/import/plan';
 import { useIsWide } from '@/theme';
 import { describeExtras } from './counts';
+import { useLimitAhead } from './useLimitAhead';
 import type { PickedFiles } from './usePickedFiles';
 import type { Preview } from './usePreview';
 
@@ -36,12 +37,21 @@ export function ImportButton({ preview, picked, onImport }: ImportButtonProps): 
   const Layout = useIsWide() ? Row : Column;
   const asking = picked.files.some((file) => file.state === 'asking');
   const unreadable = !asking && plan.links.files.length === 0;
-  const note = asking ? t('transfer.preview.answerFirst') : !unreadable && describePlan(plan);
+  const limit = useLimitAhead(plan);
+  const warning = asking
+    ? t('transfer.preview.answerFirst')
+    : plan.choices.ticks.size > 0 && limit?.message;
+  const note = warning || (!unreadable && describePlan(plan));
 
   return (
     <Layout gap="md" justify="flex-end">
       {!!note && (
-        <Text color="secondary" align="center" role="status" style={styles.note}>
+        <Text
+          color={warning ? 'stretch' : 'secondary'}
+          align="center"
+          role="status"
+          style={styles.note}
+        >
           {note}
         </Text>
       )}

@@ -13,6 +13,8 @@ export interface Preview {
   /** The files or corrections have changed, and the plan is about to follow. */
   stale: boolean;
   choose(choices: Partial<Choices>): void;
+  /** Forgets every tick. */
+  startFrom(ticked: 'everything' | 'nothing'): void;
   tick(items: readonly (TrackItem | ListItem)[], ticked: boolean): void;
   edit(item: TrackItem, edited: TrackItem): void;
   keepBoth(item: TrackItem, keep: boolean): void;
@@ -53,6 +55,8 @@ export function usePreview(
     plan,
     stale: plan.links.files !== files || plan.links.corrections !== corrections,
     choose: (changed) => setChoices((old) => ({ ...old, ...changed })),
+    startFrom: (ticked) =>
+      setChoices((old) => ({ ...old, everything: ticked === 'everything', ticks: new Map() })),
     tick: (items, ticked) =>
       setChoices((old) => ({ ...old, ticks: withEntries(old.ticks, items, ticked) })),
     edit: (item, edited) =>
