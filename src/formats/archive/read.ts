@@ -50,26 +50,32 @@ function validate<T>(schema: z.ZodType<T>, value: unknown, path: PropertyKey[]):
   return refuse([...path, ...(issue?.path ?? []), ...stray], issue?.message);
 }
 
-function checkIds(archive: Archive): void {
-  const seen = new Set<string>();
-  const claim = (items: readonly { id: string }[], ...path: PropertyKey[]): void =>
-    items.forEach(({ id }, at) => {
-      if (seen.has(id)) refuse([...path, at, 'id'], 'This id is used twice');
-      seen.add(id);
-    });
+function claimIds(seen: Set<string>, items: readonly { id: string }[], path: PropertyKey[]): void {
+  items.forEach(({ id }, at) => {
+    if (seen.has(id)) refuse([...path, at, 'id'], 'This id is used twice');
+    seen.add(id);
+  });
+}
 
-  claim(archive.tracks, 'tracks');
-  claim(archive.removedTracks, 'removedTracks');
+function checkIds(archive: Archive): void {
+  const tracks = new Set<string>();
+  claimIds(tracks, archive.tracks, ['tracks']);
+  claimIds(tracks, archive.removedTracks, ['removedTracks']);
   visitTrackIds(archive, (id, path) => {
-    if (!seen.has(id)) refuse(path, 'The file has no track with this id');
+    if (!tracks.has(id)) refuse(path, 'The file has no track with this id');
   });
   archive.matches.forEach(({ fromTrackId, toTrackId }, at) => {
     if (fromTrackId === toTrackId) refuse(['matches', at], 'A track cannot mix into itself');
   });
+
+  const others = new Set<string>();
   for (const list of ['genres', 'playlists', 'sets', 'sessions'] as const) {
-    claim(archive[list], list);
+    claimIds(others, archive[list], [list]);
   }
-  archive.sessions.forEach(({ entries }, at) => claim(entries, 'sessions', at, 'entries'));
+  archive.sessions.forEach(({ entries }, at) =>
+    claimIds(others, entries, ['sessions', at, 'entries']),
+  );
+  archive.sets.forEach(({ steps }, at) => claimIds(new Set(), steps, ['sets', at, 'steps']));
 }
 
 /** Reads all of a Blendline file or none of it: the first fault is thrown with its line or field. */

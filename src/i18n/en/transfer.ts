@@ -160,6 +160,7 @@ export const transfer = {
   edit: {
     title: 'Edit before import',
     known: 'Your library has this track. These values only fill its empty fields.',
+    adjusted: 'The file had a value that is too long or out of range. {{adjustments}}.',
     twinInLibrary: 'Your library has a track with this title and artist.',
     twinInFiles: 'Another track in this import has this title and artist.',
     lengths: 'That one lasts {{theirs}}, and this one {{ours}}.',
@@ -187,7 +188,8 @@ export const transfer = {
     denied:
       'Blendline was not allowed to read this file, or it has moved. Allow access or download it to this device, then retry.',
     chooseAgain: 'Choose again',
-    changeAnswer: 'Change my answer',
+    changeColumns: 'Assign columns again',
+    changeDateOrder: 'Choose the date again',
     listKind: 'Is “{{name}}” a playlist, or a night that you played?',
     asPlaylist: 'Playlist',
     asHistory: 'Night’s history',

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { derivedId } from '@/domain/ids';
 import { readArchive } from '@/formats/archive/read';
@@ -89,4 +90,9 @@ test('any damage gives a file that reads or a refusal with a cause', async () =>
     }),
     { numRuns: 500 },
   );
+});
+
+test('the example in the manual is a valid file', async () => {
+  const [, example] = readFileSync('docs/export-format.md', 'utf8').split(/```(?:json)?/);
+  expect((await readArchive(example)).playlists).toMatchObject([{ name: 'Warm-up' }]);
 });

@@ -79,7 +79,7 @@ test('any library survives backup and restore, and restoring it again adds nothi
         await notebook.close();
       }
     }),
-    { numRuns: Number(process.env.RUNS ?? 60) },
+    { numRuns: 60 },
   );
 });
 
@@ -96,7 +96,7 @@ test('restoring any backup over any other library a second time adds nothing', a
       expect(notebook.getState().library).toBe(library);
       await Promise.all([source.close(), notebook.close()]);
     }),
-    { numRuns: Number(process.env.RUNS ?? 40) },
+    { numRuns: 40 },
   );
 });
 

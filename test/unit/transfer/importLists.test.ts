@@ -192,6 +192,6 @@ test('importing any files a second time writes nothing', async () => {
       expect(notebook.getState().library).toBe(library);
       await notebook.close();
     }),
-    { numRuns: Number(process.env.RUNS ?? 200) },
+    { numRuns: 200 },
   );
 });

@@ -65,7 +65,9 @@ export function EditRowDialog({ link, preview, onClose }: EditRowDialogProps): R
         />
       )}
       {!twin && target.stored && <Notice message={t('transfer.edit.known')} />}
-      {adjustments !== '' && <Notice tone="warning" message={adjustments} />}
+      {adjustments !== '' && (
+        <Notice tone="warning" message={t('transfer.edit.adjusted', { adjustments })} />
+      )}
       <FormText {...input} name="title" label={t('track.field.title')} autoCorrect={false} />
       <FormText {...input} name="artist" label={t('track.field.artist')} autoCorrect={false} />
       <BpmField {...input} />

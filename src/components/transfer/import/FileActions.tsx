@@ -123,7 +123,11 @@ export function FileActions(props: FileActionsProps): ReactNode {
         <Actions>
           <Button
             variant="tonal"
-            label={t('transfer.files.changeAnswer')}
+            label={t(
+              file.answers.columns
+                ? 'transfer.files.changeColumns'
+                : 'transfer.files.changeDateOrder',
+            )}
             onPress={() => picked.readAgain([file])}
           />
         </Actions>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { List } from '@/components/ui';
 import { byUrgency } from '@/services/import/pickedFiles';
+import { size } from '@/theme';
 import { FileRow } from './FileRow';
 import type { PickedFiles } from './usePickedFiles';
 import type { Preview } from './usePreview';
@@ -16,6 +17,7 @@ export function FilesTab({ picked, preview, header }: FilesTabProps): ReactNode 
     <List
       data={byUrgency(picked.files)}
       keyExtractor={(_, index) => String(index)}
+      estimatedItemSize={size.target}
       renderItem={({ item }) => <FileRow file={item} picked={picked} preview={preview} />}
       ListHeaderComponent={header}
     />

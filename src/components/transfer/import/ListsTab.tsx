@@ -4,6 +4,7 @@ import type { ListEntity } from '@/domain/trackLists';
 import { t } from '@/i18n';
 import { formatDate, joinFacts } from '@/i18n/format';
 import type { PlannedList } from '@/services/import/plan';
+import { size } from '@/theme';
 import type { Preview } from './usePreview';
 
 interface ListsTabProps {
@@ -44,6 +45,7 @@ export function ListsTab({ entity, preview, header }: ListsTabProps): ReactNode 
     <List
       data={lists}
       keyExtractor={(_, index) => String(index)}
+      estimatedItemSize={size.target}
       renderItem={({ item: list }) => (
         <CheckRow
           title={list.name ?? t('transfer.files.asHistory')}
