@@ -6,6 +6,7 @@ import type { Track } from '@/domain/records';
 import { effectiveBrief, type Brief, type SetDraft } from '@/domain/setDraft';
 import { findLiveTrack } from '@/domain/tracks';
 import { useFromLibrary } from '@/state/notebook';
+import { useNowPlaying } from '@/state/nowPlaying';
 import { setPreferences, usePreferences, useTolerance } from '@/state/preferences';
 
 export const DEFAULT_AMOUNT: Record<SetLength['unit'], number> = { tracks: 10, minutes: 60 };
@@ -24,6 +25,7 @@ export interface BriefInputs {
 export function useBrief(draft: SetDraft | undefined): BriefInputs {
   const { start: requestedId } = useLocalSearchParams<{ start?: string }>();
   const navigation = useNavigation<{ setParams(params: { start?: string }): void }>();
+  const playingId = useNowPlaying()?.track.id;
   const tolerance = useTolerance();
   const mode = usePreferences(({ lookAhead }) => (lookAhead ? 'lookAhead' : 'stepByStep'));
 
@@ -32,7 +34,7 @@ export function useBrief(draft: SetDraft | undefined): BriefInputs {
   const [changed, setChanged] = useState<{ setId?: string; fields?: Partial<Brief> }>({});
   const fields = changed.setId === setId ? changed.fields : undefined;
 
-  const wishes = [requestedId, draft?.steps[0]?.trackId];
+  const wishes = [requestedId, draft?.steps[0]?.trackId, playingId];
   const start = useFromLibrary(
     (library) =>
       wishes.map((id) => (id ? findLiveTrack(library, id) : undefined)).find(Boolean) ??

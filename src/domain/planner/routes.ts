@@ -1,9 +1,10 @@
 import type { Library } from '../library';
+import { playedPairs, type PlayedPairs } from '../plays';
 import type { Track } from '../records';
 import { approachTo, bridgeRisk, RISK, type Approach, type Terrain } from './approach';
 import { availableTracks, compareIds, nodeOf, trackGraph, type TrackNode } from './graph';
 import { unpaced, type Pace } from './request';
-import { roughness, type PlayedPairs } from './smoothness';
+import { roughness } from './smoothness';
 import { reachFrom, tempoWindows } from './tempoWindows';
 
 export interface RouteRequest {
@@ -124,7 +125,7 @@ async function routesFor(library: Library, request: RouteRequest, pace: Pace): P
     from: nodeOf(graph, request.from),
     to,
     approach: await approachTo(terrain, to, MAX_ROUTE_STEPS, pace),
-    played: new Map(),
+    played: playedPairs(library),
     riskLimit: request.anyKey ? Infinity : RISK.clash,
   };
   return (await walkRoutes(journey, pace)).map((route) => route.map(({ track }) => track));

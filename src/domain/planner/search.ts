@@ -1,4 +1,5 @@
 import type { Library } from '../library';
+import { playedPairs, type PlayedPairs } from '../plays';
 import { playingSeconds, SET_LENGTH_RANGE } from '../sets';
 import { approachTo, type Approach, type Terrain } from './approach';
 import { chainLength } from './chains';
@@ -11,7 +12,6 @@ import {
   type TrackNode,
 } from './graph';
 import { openingOf, pinsOf, type Pace, type Pin, type PlanRequest } from './request';
-import type { PlayedPairs } from './smoothness';
 import { tempoWindows } from './tempoWindows';
 
 export interface Waypoint extends Pin {
@@ -76,7 +76,7 @@ export async function prepareSearch(
   return {
     ...terrain,
     request,
-    played: new Map(),
+    played: playedPairs(library),
     waypoints,
     bridges,
     bridgesFitting: (key) => (byKey[key] ??= bridges.filter((node) => !keysClash(key, node.key))),

@@ -1,9 +1,7 @@
 import { fitBetween } from '../fit';
 import type { KeyRelation } from '../keys';
+import type { PlayedPairs } from '../plays';
 import type { TrackNode } from './graph';
-
-/** From → to → the number of nights on which the one was played after the other. */
-export type PlayedPairs = ReadonlyMap<string, ReadonlyMap<string, number>>;
 
 // A neighbouring key costs no more than the same one, or a set would never leave it.
 const KEY_ROUGHNESS: Record<KeyRelation | 'unknown', number> = {

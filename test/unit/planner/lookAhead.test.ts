@@ -1,10 +1,12 @@
 import { findGenreByName } from '@/domain/genres';
+import { derivedId } from '@/domain/ids';
 import { keyAt } from '@/domain/keys';
 import { ENERGY_SHAPES, targetEnergy } from '@/domain/planner/energyShapes';
 import { planSet } from '@/domain/planner/plan';
 import { totalSeconds } from '@/domain/sets';
+import { addMs } from '@/domain/time';
 import { aRequest, aSong, titles, transitionsOf } from '../../support/planning';
-import { aMatch, aTrack, libraryOf } from '../../support/records';
+import { aMatch, aTrack, libraryOf, STAMP } from '../../support/records';
 
 const plan = (library, request) => planSet(library, 'lookAhead', request);
 const alike = (...names) => names.map((name) => aSong(name, '8A', 124));
@@ -46,6 +48,20 @@ describe('aims', () => {
     const [start, kin] = alike('Start', 'Kin').map((track) => ({ ...track, genreId }));
     const library = libraryOf({ track: [...crate, start, kin] });
     expect(titles((await plan(library, aRequest(start, 2))).tracks)).toEqual(['Start', 'Kin']);
+  });
+
+  test('it prefers a pair that was played before', async () => {
+    const [start, heard] = [crate[120], crate[145]];
+    const night = { id: derivedId('night'), status: 'ended', startedAt: STAMP.updatedAt, ...STAMP };
+    const sessionEntry = [start, heard].map((track, at) => ({
+      id: derivedId(`play ${at}`),
+      sessionId: night.id,
+      trackId: track.id,
+      playedAt: addMs(night.startedAt, at * 60_000),
+      ...STAMP,
+    }));
+    const library = libraryOf({ track: crate, session: [night], sessionEntry });
+    expect((await plan(library, aRequest(start, 2))).tracks).toEqual([start, heard]);
   });
 
   test('it stays in one key for at most four tracks where there is a choice', async () => {
