@@ -10,6 +10,11 @@ export function useSyncStatus<T>(select: (status: SyncStatus) => T): T {
   return useStore(use(AccountContext)?.account?.sync ?? SIGNED_OUT, select);
 }
 
+/** The server has refused this device's token, and sync is paused. */
+export function useMustSignIn(): boolean {
+  return useSyncStatus(({ problem }) => problem === 'signedOut');
+}
+
 /** Resolves to whether the sync went through, and never rejects. */
 export function useSyncNow(): () => Promise<boolean> {
   const sync = use(AccountContext)?.account?.sync;

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { t } from '@/i18n';
 import { useAccount } from '@/state/account';
+import { useLastSync } from '../sync/useLastSync';
 import { useSyncSummary } from '../sync/useSyncSummary';
 import { Column, Group, ListRow } from '../ui';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
@@ -10,6 +11,7 @@ import { SignOutDialog } from './SignOutDialog';
 
 function SignedIn({ email }: { email: string }): ReactNode {
   const { icon, color, label } = useSyncSummary();
+  const lastSync = useLastSync();
   const [dialog, setDialog] = useState<'signOut' | 'delete'>();
   const close = (): void => setDialog(undefined);
   return (
@@ -21,6 +23,7 @@ function SignedIn({ email }: { email: string }): ReactNode {
           icon={icon}
           iconColor={color}
           title={t('sync.status')}
+          subtitle={lastSync}
           value={label}
           onPress={() => router.push('/settings/sync')}
         />

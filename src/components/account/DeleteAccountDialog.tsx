@@ -27,8 +27,12 @@ export function DeleteAccountDialog({ email, onClose }: DeleteAccountDialogProps
       <Text variant="large" color="secondary">
         {t('account.delete.body')}
       </Text>
-      {plan === 'pro' && <Notice tone="warning" message={t('account.delete.subscription')} />}
-      <Text variant="large">{t('account.delete.askCode', { email })}</Text>
+      {plan === 'pro' && !codeSent && (
+        <Notice tone="warning" message={t('account.delete.subscription')} />
+      )}
+      <Text variant="large">
+        {t(codeSent ? 'account.delete.enterCode' : 'account.delete.askCode', { email })}
+      </Text>
       {error !== undefined && <Notice tone="error" message={error} />}
       {codeSent ? (
         <CodeForm

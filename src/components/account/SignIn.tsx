@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { t } from '@/i18n';
-import { useAccount } from '@/state/account';
+import { useMustSignIn } from '@/state/sync';
 import { goBack, Screen, Scroll, Text, TopBar } from '../ui';
 import { SignInSteps } from './SignInSteps';
 
 export function SignIn(): ReactNode {
-  const again = useAccount() !== undefined;
+  const again = useMustSignIn();
   return (
     <Screen title={t('account.signIn')}>
       <TopBar modal title={t('account.signIn')} onBack={() => goBack()} />

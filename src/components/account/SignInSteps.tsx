@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { CODE_LENGTH } from '@/domain/api';
 import { t } from '@/i18n';
 import { useAccount, useAccounts } from '@/state/account';
-import { useSyncStatus } from '@/state/sync';
+import { useMustSignIn } from '@/state/sync';
 import { Column, Pill, showToast } from '../ui';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
@@ -11,7 +11,7 @@ import { Step } from './Step';
 import { useKeyboardShown } from './useKeyboardShown';
 
 interface SignInStepsProps {
-  /** Shown above the first step. It makes way for the keyboard. */
+  /** Shown above the steps. It makes way for the keyboard. */
   intro?: ReactNode;
   /** Shown beneath the steps until the DJ is signed in. */
   alternative?: ReactNode;
@@ -27,7 +27,7 @@ export function SignInSteps({
 }: SignInStepsProps): ReactNode {
   const accounts = useAccounts();
   const account = useAccount();
-  const expired = useSyncStatus(({ problem }) => problem === 'signedOut');
+  const expired = useMustSignIn();
   const keyboardShown = useKeyboardShown();
   const [email, setEmail] = useState(account?.email ?? '');
   const [codeSent, setCodeSent] = useState(false);
@@ -43,7 +43,7 @@ export function SignInSteps({
 
   return (
     <Column gap="xl">
-      {active === 1 && !keyboardShown && intro}
+      {!keyboardShown && intro}
       <Column>
         <Step
           place="first"

@@ -3,14 +3,14 @@ import { t } from '@/i18n';
 import { unsentOf, type Unsent } from '@/services/account/unsent';
 import { useAccounts } from '@/state/account';
 import { useNotebookState } from '@/state/notebook';
-import { useSyncStatus } from '@/state/sync';
+import { useMustSignIn } from '@/state/sync';
 import { Button, CheckRow, Dialog, Group, Notice, Text, useAction } from '../ui';
 
 export function SignOutDialog({ email, onClose }: { email: string; onClose(): void }): ReactNode {
   const accounts = useAccounts();
   const { run, busy } = useAction();
   const [erase, setErase] = useState(false);
-  const disowned = useSyncStatus(({ problem }) => problem === 'signedOut');
+  const disowned = useMustSignIn();
   const counts = unsentOf(useNotebookState((state) => state));
 
   const unsent = (Object.keys(counts) as (keyof Unsent)[])

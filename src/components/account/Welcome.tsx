@@ -1,6 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { t } from '@/i18n';
 import { WELCOMED } from '@/services/account/slots';
 import { useNotebook, useSlot } from '@/state/notebook';
@@ -9,13 +9,17 @@ import { Button, Card, Column, Row, Screen, Scroll, Text, useAction } from '../u
 import { SignInSteps } from './SignInSteps';
 import { WelcomeArt } from './WelcomeArt';
 
+/** On a shorter screen the picture would push "Continue offline" out of view. */
+const HEIGHT_FOR_ART = 720;
+
 function Pitch({ wide }: { wide: boolean }): ReactNode {
+  const roomy = useWindowDimensions().height >= HEIGHT_FOR_ART || wide;
   return (
-    <Column gap={wide ? 'xl' : 'xs'}>
+    <Column gap={wide ? 'xl' : 'md'}>
       <Text variant="label" color="accent" style={styles.wordmark}>
         {t('common.appName')}
       </Text>
-      <WelcomeArt />
+      {roomy && <WelcomeArt />}
       <Column gap="sm">
         <Text variant={wide ? 'ghost' : 'hero'} role="heading">
           {t('account.welcome.headline')}
@@ -75,7 +79,7 @@ export function Welcome(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: { paddingTop: space.xl, paddingBottom: space.xl, paddingHorizontal: space.xl },
+  page: { paddingTop: space.xxl, paddingBottom: space.xl, paddingHorizontal: space.xl },
   widePage: { maxWidth: 2 * size.form - 2 * space.xxl, justifyContent: 'center' },
   wordmark: { letterSpacing: 4 },
   halves: { gap: space.xxl + space.xl },

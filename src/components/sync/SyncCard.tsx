@@ -1,23 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { t } from '@/i18n';
-import { formatDate, formatTime } from '@/i18n/format';
-import type { SyncStatus } from '@/services/sync/scheduler';
-import { useSyncNow, useSyncStatus } from '@/state/sync';
+import { useSyncNow, useMustSignIn } from '@/state/sync';
 import { Button, Card, Column, Icon, Row, Text, useAction } from '../ui';
 import { SyncProgressBar } from './SyncProgressBar';
+import { useLastSync } from './useLastSync';
 import { useSyncSummary } from './useSyncSummary';
-
-function describeLastSync({ caughtUp, syncedAt }: SyncStatus): string {
-  if (caughtUp) return t('sync.last.justNow');
-  if (!syncedAt) return t('sync.last.never');
-  return t('sync.last.at', { date: formatDate(syncedAt), time: formatTime(syncedAt) });
-}
 
 export function SyncCard(): ReactNode {
   const { icon, color, label } = useSyncSummary();
-  const lastSync = useSyncStatus(describeLastSync);
-  const paused = useSyncStatus(({ problem }) => problem === 'signedOut');
+  const lastSync = useLastSync();
+  const paused = useMustSignIn();
   const syncNow = useSyncNow();
   const { run, busy } = useAction();
 

@@ -89,6 +89,7 @@ export const account = {
     body: 'Every track, match, playlist, set and session is erased from the server and this device. It can’t be undone, so export a backup first if you may want one.',
     subscription: 'A Pro subscription is not cancelled by this. End it in the App Store.',
     askCode: 'To confirm, we mail a code to {{email}}.',
+    enterCode: 'Enter the code mailed to {{email}}.',
     confirm: 'Delete forever',
     done: 'Your account was deleted.',
   },

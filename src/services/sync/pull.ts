@@ -75,10 +75,9 @@ export async function pull(run: SyncRun): Promise<void> {
     const next = page.more ? fetchPage(run, page.cursor) : undefined;
     next?.catch(() => undefined);
 
-    const total = done + page.changes.length + page.remaining;
-    onProgress?.({ direction: 'down', done, total });
-    incoming = readIncoming(page.changes, incoming);
     done += page.changes.length;
+    onProgress?.({ direction: 'down', done, total: done + page.remaining });
+    incoming = readIncoming(page.changes, incoming);
 
     // A commit costs screens time in proportion to the library, so commits grow with it.
     if (!next || incoming.versions.size >= done / 3) {

@@ -58,7 +58,7 @@ describe('pulling', () => {
     phone.network = online;
     const progress = [];
     await phone.sync(({ done, total }) => progress.push(`${done}/${total}`));
-    expect(progress).toEqual(['0/35', '10/35', '20/35', '30/35']);
+    expect(progress).toEqual(['10/35', '20/35', '30/35', '35/35']);
     expect(titlesOn(phone)).toEqual(titlesOn(laptop));
   });
 
