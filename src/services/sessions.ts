@@ -1,8 +1,14 @@
+import * as z from 'zod';
+import { guideSchema, type Guide } from '@/domain/following';
 import type { Session } from '@/domain/records';
 import { isForgotten, openSession, sessionEnd, type SessionLog } from '@/domain/sessions';
 import { nowOrAfter } from '@/domain/time';
 import { findLiveTrack, resolveTrackId } from '@/domain/tracks';
-import { MissingRecordError, type Edit, type Notebook } from './notebook';
+import type { Undo } from './deleting';
+import { MissingRecordError, type Edit, type Notebook, type Slot } from './notebook';
+
+/** The set and the route being followed tonight. */
+export const GUIDES: Slot<Guide[]> = { key: 'guides', schema: z.array(guideSchema) };
 
 /** A write that is given this device's open session as it stands when the write's turn comes. */
 export function writeToSession<T>(
@@ -48,12 +54,20 @@ export function undoLastPlay(notebook: Notebook): Promise<void> {
 }
 
 /** Ends the open session now or, if it was forgotten, at its last track. */
-export function endSession(notebook: Notebook): Promise<Session | undefined> {
+export function endSession(notebook: Notebook): Promise<Undo | undefined> {
   return writeToSession(notebook, (edit, open) => {
     if (!open) return undefined;
+    const { id } = open.session;
+    const guides = edit.get(GUIDES);
     const lastPlay = sessionEnd(open);
     const endedAt = isForgotten(open, edit.now) ? lastPlay : nowOrAfter(edit.now, lastPlay);
-    return edit.update('session', open.session.id, { status: 'ended', endedAt });
+    edit.update('session', id, { status: 'ended', endedAt });
+    edit.set(GUIDES, undefined);
+    return () =>
+      notebook.write((undo) => {
+        undo.update('session', id, { status: 'open', endedAt: undefined });
+        undo.set(GUIDES, guides);
+      });
   });
 }
 

@@ -1,0 +1,2 @@
+/** Browsers can only buzz, which is no tick. */
+export function hapticTick(): void {}
