@@ -4,6 +4,7 @@ import { oneAtATime } from '@/domain/oneAtATime';
 import { createApi } from '../api';
 import { CLOCK_OFFSET, type Notebook } from '../notebook';
 import { openCopy, removeCopy, withCopy, type Device } from './copies';
+import { returnWaitingDrafts } from './drafts';
 import { moveAnonymous, moveOldCopy } from './moving';
 import { openRegistry, type Entries, type Registry } from './registry';
 import { hasUnsent } from './unsent';
@@ -81,6 +82,7 @@ export function createAccounts(device: Device): Accounts {
       notebook ??= await openCopy(device, ownerId);
       if (registry.entries.claimed && !moved) await takeAnonymous(notebook);
       await removeLeftovers();
+      await returnWaitingDrafts(notebook);
       await enter(notebook);
     } catch (error) {
       await notebook?.close().catch(() => undefined);

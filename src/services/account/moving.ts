@@ -5,7 +5,7 @@ import { findVersion, type Library } from '@/domain/library';
 import { ENTITIES, type Tombstone } from '@/domain/records';
 import type { Notebook } from '../notebook';
 import { listReplaced } from '../sync/review';
-import { draftsOf } from './unsent';
+import { draftsToMove } from './drafts';
 
 type Stamp = Pick<Tombstone, 'updatedAt' | 'deviceId'>;
 
@@ -29,7 +29,7 @@ async function move(from: Notebook, to: Notebook, restamp: (old: Stamp) => Stamp
   const source = from.getState();
   const replaced = await listReplaced(from, source.queue.replaced);
   await to.transact(async (transaction) => {
-    const { library } = transaction.state;
+    const { library, values } = transaction.state;
     const winners: Change[] = [];
     const losers = replaced.map(({ change }) => change);
     for (const version of versionsOf(source.library)) {
@@ -43,7 +43,7 @@ async function move(from: Notebook, to: Notebook, restamp: (old: Stamp) => Stamp
     }
     await transaction.store(winners, { queuedAt: to.now() });
     await saveReplaced(transaction.sql, losers, to.now());
-    await transaction.storeValues(draftsOf(source.values));
+    await transaction.storeValues(draftsToMove(from, values));
   });
 }
 

@@ -1,26 +1,15 @@
-import type { LocalValues } from '@/database/localValues';
 import type { NotebookState } from '../notebook';
-
-/** Unsaved work, such as a set still being built, lives in slots whose keys start with this. */
-const DRAFT_PREFIX = 'draft:';
-
-export function draftsOf(values: LocalValues): LocalValues {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([key, value]) => key.startsWith(DRAFT_PREFIX) && value !== undefined,
-    ),
-  );
-}
+import { draftKeys } from './drafts';
 
 /** What exists on this device alone. */
 export type Unsent = Record<'changes' | 'failed' | 'replaced' | 'drafts', number>;
 
-export function unsentOf({ queue, values }: Pick<NotebookState, 'queue' | 'values'>): Unsent {
+export function unsentOf({ queue, values }: NotebookState): Unsent {
   return {
     changes: queue.pending - queue.failed,
     failed: queue.failed,
     replaced: queue.replaced,
-    drafts: Object.keys(draftsOf(values)).length,
+    drafts: draftKeys(values).length,
   };
 }
 

@@ -47,6 +47,20 @@ describe('signing in', () => {
     expect(device.files.names()).toEqual(['device.db', `account-${ownerId}.db`]);
   });
 
+  it("brings back the account's own draft once the moved one is saved", async () => {
+    const device = await anonymousWithWork();
+    const draft = (text) => device.notebook.write((edit) => edit.set(DRAFT, text));
+    await device.signIn(DJ);
+    await device.accounts.signOut();
+    await draft('Saturday');
+    await device.signIn(DJ);
+    for (const expected of ['Saturday', 'Friday', undefined]) {
+      await device.restart();
+      expect(draftOn(device)).toBe(expected);
+      await draft(undefined);
+    }
+  });
+
   it('joins 80 local tracks to 80 in a free account', async () => {
     const laptop = await signedInDevice(server);
     await addTracks(laptop.notebook, Array(80).fill({}));
