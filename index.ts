@@ -2,6 +2,12 @@ import '@expo/metro-runtime';
 import { HouseBanner } from '@/components/plan/HouseBanner';
 import { API_URL } from '@/platform/apiUrl';
 import { deviceBilling } from '@/platform/billing';
+import { watchForUpdates } from '@/platform/updates';
 import { start } from '@/start';
 
-start({ apiUrl: API_URL, billing: deviceBilling(), AdSlot: HouseBanner });
+start({
+  apiUrl: API_URL,
+  billing: deviceBilling(),
+  AdSlot: HouseBanner,
+  updates: watchForUpdates(),
+});

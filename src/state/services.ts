@@ -1,6 +1,7 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { DatabaseFiles } from '@/database/connection';
 import type { Billing } from '@/domain/billing';
+import type { Updates } from '@/platform/updates';
 
 /** Draws one banner, and calls `onFail` if it has none to show. */
 export type AdSlot = ComponentType<{ onFail(): void }>;
@@ -15,6 +16,8 @@ export interface Services {
   /** Absent where no store sells Pro. */
   billing: Billing | undefined;
   AdSlot: AdSlot;
+  /** Absent where an app store brings new versions. */
+  updates?: Updates;
   /** An extra section at the end of Settings. */
   SettingsExtra?: ComponentType;
 }
