@@ -12,7 +12,8 @@ export interface Bar {
   label: string;
   /** Both in full, for a screen reader. */
   description: string;
-  onPress(): void;
+  /** Opens the tracks behind the bar, where there are any. */
+  onPress?(): void;
 }
 
 const TALLEST = 96;
@@ -31,7 +32,7 @@ export function Bars({ label, bars }: { label: string; bars: readonly Bar[] }): 
           <Touchable
             key={at}
             aria-label={bar.description}
-            disabled={isEmpty}
+            disabled={!bar.onPress}
             onPress={bar.onPress}
             style={styles.column}
           >
@@ -44,7 +45,7 @@ export function Bars({ label, bars }: { label: string; bars: readonly Bar[] }): 
                 width="72%"
                 height={height}
                 rx={Math.min(space.xs, height / 2)}
-                fill={isEmpty ? colors.line : colors.accent}
+                fill={bar.onPress ? colors.accent : colors.line}
                 fillOpacity={isEmpty || bar.value === peak ? 1 : 0.6}
               />
             </Svg>

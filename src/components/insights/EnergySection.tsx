@@ -28,7 +28,7 @@ export function EnergySection({ energies }: { energies: Spread<number> }): React
       figure: formatShortCount(count),
       label: String(energy),
       description: t('insights.bar', { name: t('common.energyOf', { energy }), count }),
-      onPress: () => show({ energy }),
+      onPress: count > 0 ? () => show({ energy }) : undefined,
     };
   });
   return (

@@ -1,34 +1,58 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, Column, EmptyState, Header, Screen, Scroll } from '@/components/ui';
 import { librarySpread } from '@/domain/insights/spread';
+import { matchIndex } from '@/domain/matches';
+import { sessionTotals } from '@/domain/sessions';
 import { liveTracks } from '@/domain/tracks';
 import { t } from '@/i18n';
+import { joinFacts } from '@/i18n/format';
+import { size, space, useIsWide } from '@/theme';
 import { EnergySection } from './EnergySection';
+import { HistorySections } from './HistorySections';
 import { KeysSection } from './KeysSection';
 import { TempoSection } from './TempoSection';
 import { useLibraryInView } from './useLibraryInView';
 
 export function InsightsScreen(): ReactNode {
   const library = useLibraryInView();
-  const count = liveTracks(library).length;
+  const isWide = useIsWide();
+  const tracks = liveTracks(library).length;
+  const nights = sessionTotals(library).count;
   const { keys, tempos, energies } = librarySpread(library);
+  const totals = joinFacts(
+    t('common.tracks', { count: tracks }),
+    t('common.matches', { count: matchIndex(library).count }),
+    nights > 0 && t('insights.nights', { count: nights }),
+  );
+
   return (
     <Screen title={t('insights.title')}>
-      <Scroll>
-        <Header title={t('insights.title')} subtitle={t('common.tracks', { count })} />
-        {count === 0 ? (
+      <Scroll contentContainerStyle={styles.page}>
+        <Header title={t('insights.title')} subtitle={tracks > 0 ? totals : undefined} />
+        {tracks === 0 ? (
           <EmptyState icon="stats-chart" title={t('insights.empty')} body={t('insights.emptyBody')}>
             <Button label={t('insights.import')} onPress={() => router.push('/import')} />
           </EmptyState>
         ) : (
-          <Column padX="lg">
-            <KeysSection keys={keys} />
-            <TempoSection tempos={tempos} />
-            <EnergySection energies={energies} />
+          <Column padX="lg" style={isWide && styles.columns}>
+            <Column fill={isWide}>
+              <KeysSection keys={keys} />
+              <TempoSection tempos={tempos} />
+              <EnergySection energies={energies} />
+            </Column>
+            <Column fill={isWide}>
+              <HistorySections library={library} />
+            </Column>
           </Column>
         )}
       </Scroll>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { width: '100%', maxWidth: 2 * (size.form + space.xl), alignSelf: 'center' },
+  columns: { flexDirection: 'row', gap: space.lg },
+});

@@ -23,7 +23,7 @@ export function TempoSection({ tempos }: { tempos: Spread<number> }): ReactNode 
     figure: formatShortCount(count),
     label: nameBand(range).short,
     description: t('insights.bar', { name: nameBand(range).full, count }),
-    onPress: () => show({ bpm: range }),
+    onPress: count > 0 ? () => show({ bpm: range }) : undefined,
   }));
 
   return (
