@@ -1,7 +1,6 @@
-import { groupBy } from './groupBy';
-import { derived, liveRecords, type Library } from './library';
-import type { Records, SessionEntry } from './records';
-import { compareText } from './text';
+import type { Library } from './library';
+import type { Records } from './records';
+import { sessionEntries } from './sessions';
 import { resolveTrackId } from './tracks';
 
 export const LIST_ENTITIES = ['playlist', 'set', 'session'] as const;
@@ -10,17 +9,6 @@ export type ListEntity = (typeof LIST_ENTITIES)[number];
 
 /** Anything that puts tracks in an order. */
 export type TrackList = Records[ListEntity];
-
-const entriesBySession = derived(['sessionEntry'], (library) => {
-  const entries = liveRecords(library, 'sessionEntry').sort(
-    (a, b) => compareText(a.playedAt, b.playedAt) || compareText(a.id, b.id),
-  );
-  return groupBy(entries, (entry) => entry.sessionId);
-});
-
-export function sessionEntries(library: Library, sessionId: string): readonly SessionEntry[] {
-  return entriesBySession(library).get(sessionId) ?? [];
-}
 
 function storedTrackIds(library: Library, list: TrackList): readonly string[] {
   if ('trackIds' in list) return list.trackIds;

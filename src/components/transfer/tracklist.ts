@@ -1,5 +1,5 @@
 import type { Library } from '@/domain/library';
-import { sessionEntries } from '@/domain/trackLists';
+import { sessionEntries } from '@/domain/sessions';
 import { msBetween } from '@/domain/time';
 import type { TrackList } from '@/domain/trackLists';
 import type { OutgoingTrack } from '@/formats/collection';

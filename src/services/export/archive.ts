@@ -2,7 +2,7 @@ import { EARLIEST_STAMP, tombstoneOf } from '@/domain/changes';
 import { findGenre, genreIndex } from '@/domain/genres';
 import { findRecord, findVersion, type Library } from '@/domain/library';
 import type { DjSet, Playlist, Session, Tombstone, Transition } from '@/domain/records';
-import { sessionEntries } from '@/domain/trackLists';
+import { sessionEntries } from '@/domain/sessions';
 import { storedPairs } from '@/domain/storedPairs';
 import type { Timestamp } from '@/domain/time';
 import type { TrackList } from '@/domain/trackLists';

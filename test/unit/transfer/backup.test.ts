@@ -1,16 +1,19 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { supersedes } from '@/domain/changes';
 import { findGenre, genreIndex } from '@/domain/genres';
 import { findVersion } from '@/domain/library';
 import { matchIndex } from '@/domain/matches';
-import { sessionEntries } from '@/domain/trackLists';
+import { sessionEntries } from '@/domain/sessions';
 import { storedPairs } from '@/domain/storedPairs';
+import { LIST_ENTITIES } from '@/domain/trackLists';
 import { trackRef } from '@/domain/tracks';
 import { deleteRecords } from '@/services/deleting';
 import { backupFile, listFile } from '@/services/export/files';
 import { writesNothing } from '@/services/import/plan';
 import { saveMatch } from '@/services/matches';
 import { saveSet } from '@/services/sets';
+import { fileOf } from '../../support/files';
 import { importFiles, listed, live, preview, reopened } from '../../support/importing';
 import { addTracks, testNotebook } from '../../support/notebook';
 import { anyLife, notebookAfter, playNight } from './livedIn';
@@ -177,4 +180,25 @@ test('a session exported while open is imported as ended at its last play', asyn
   expect(live(other, 'session')).toMatchObject([
     { status: 'ended', endedAt: '2026-03-06T23:01:00.000Z' },
   ]);
+});
+
+test('a backup made by version 1 still opens', async () => {
+  const notebook = await testNotebook();
+
+  await importFiles(notebook, [
+    fileOf('backup.json', readFileSync('test/fixtures/v1/backup.json')),
+  ]);
+
+  expect(LIST_ENTITIES.flatMap((entity) => listed(notebook, entity))).toEqual([
+    'Warm-up: Émigré Amber Static',
+    'Friday: Amber Static Émigré (Juniper)',
+    'Harbour Room: Amber Static (Halogen)',
+  ]);
+  expect(live(notebook, 'transition')).toMatchObject([
+    { priority: 1, note: 'Swap bass at the second drop' },
+  ]);
+  expect(live(notebook, 'track')[0]).toMatchObject({
+    bpm: 124,
+    genreId: live(notebook, 'genre')[0].id,
+  });
 });

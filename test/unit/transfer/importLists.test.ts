@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { sessionEntries } from '@/domain/trackLists';
+import { sessionEntries } from '@/domain/sessions';
 import { deleteRecords } from '@/services/deleting';
 import { writesNothing } from '@/services/import/plan';
 import { fileOf } from '../../support/files';
