@@ -7,7 +7,8 @@ import { t } from '@/i18n';
 import { useLibrary } from '@/state/notebook';
 import { useTolerance } from '@/state/preferences';
 import { space } from '@/theme';
-import { SaveMatchPill } from './SaveMatchPill';
+import { SaveMatchButton } from './SaveMatchButton';
+import { useSaveMatch } from './useSaveMatch';
 
 interface PlayedAfterProps {
   trackId: string;
@@ -18,6 +19,7 @@ interface PlayedAfterProps {
 /** The part of Track Detail that lists what has followed the track and is not its match yet. */
 export function PlayedAfter({ trackId, onOpen }: PlayedAfterProps): ReactNode {
   const openTrack = useOpenTrack();
+  const save = useSaveMatch();
   const pairs = playedAfter(useLibrary(), trackId, useTolerance());
   if (pairs.length === 0) return null;
 
@@ -28,7 +30,7 @@ export function PlayedAfter({ trackId, onOpen }: PlayedAfterProps): ReactNode {
         <RowFrame
           key={track.id}
           onPress={() => (onOpen ?? openTrack)(track.id)}
-          trailing={<SaveMatchPill from={from} to={track} />}
+          trailing={<SaveMatchButton name={track.title} onPress={() => save(from.id, track.id)} />}
           style={styles.row}
         >
           <TrackName track={track}>

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { Column, Divider, Row, Text } from '@/components/ui';
+
+/** One quiet line beneath the playing track, with what can be done about it. It blocks nothing. */
+export function Offer({ message, children }: { message: string; children: ReactNode }): ReactNode {
+  return (
+    <>
+      <Row gap="sm" padX="lg" padY="xxs">
+        <Column fill>
+          <Text color="secondary" numberOfLines={2}>
+            {message}
+          </Text>
+        </Column>
+        {children}
+      </Row>
+      <Divider />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Moment, Suggestion, Suggestions } from '@/domain/suggestions';
+import { t } from '@/i18n';
+
+export type SuggestionItem =
+  | { kind: 'label'; title: string; aside: string | number }
+  | { kind: 'remark'; text: string }
+  | { kind: 'chips' }
+  | { kind: 'row'; testID: string; suggestion: Suggestion };
+
+function rows(list: Suggestion[], testID: string, whenEmpty?: () => string): SuggestionItem[] {
+  if (list.length === 0 && whenEmpty) return [{ kind: 'remark', text: whenEmpty() }];
+  return list.map((suggestion) => ({ kind: 'row', testID, suggestion }));
+}
+
+function whyNothingFits({ playing }: Moment, anyKey: boolean): string {
+  if (!playing.bpm && !playing.camelotKey) return t('mix.discovered.unknown');
+  return anyKey ? t('mix.discovered.noneInAnyKey') : t('mix.discovered.none');
+}
+
+/** The three sections of Mix as one flat list. */
+export function suggestionItems(
+  moment: Moment,
+  { matches, playedAfter, discovered }: Suggestions,
+  anyKey: boolean,
+): SuggestionItem[] {
+  const label = (title: string, aside: string | number): SuggestionItem => ({
+    kind: 'label',
+    title,
+    aside,
+  });
+  return [
+    label(t('mix.matches.title'), matches.length),
+    ...rows(matches, 'match', () => t('mix.matches.none')),
+    ...(playedAfter.length > 0 ? [label(t('mix.playedAfter'), playedAfter.length)] : []),
+    ...rows(playedAfter, 'played-after'),
+    label(t('mix.discovered.title'), t('mix.discovered.within', { tolerance: moment.tolerance })),
+    { kind: 'chips' },
+    ...rows(discovered, 'discovered', () => whyNothingFits(moment, anyKey)),
+  ];
+}
