@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { KeyBadge, RestoreTrack, Spine, TrackName, useTrackRowHeight } from '@/components/music';
-import { lineOf } from '@/components/sets/StepRow';
+import { KeyBadge, RestoreTrack, Spine, TrackName, useTrackRowHeight, type SpineLine } from '@/components/music';
 import { Column, List, Row, RowFrame, Text, useOpenTrack } from '@/components/ui';
 import { entryLengthMs, type SessionLog } from '@/domain/sessions';
-import { placeSteps } from '@/domain/sets';
+import { placeSteps, type Arrival } from '@/domain/sets';
 import { formatClock, formatTime } from '@/i18n/format';
 import { useLibrary } from '@/state/notebook';
 import { useTolerance } from '@/state/preferences';
 import { Elapsed } from './Elapsed';
+
+const LINES: Record<Arrival['origin'], SpineLine> = { manual: 'proven', auto: 'guess' };
 
 /** Tonight's plays on the spine, the latest at the top. */
 export function LiveLog({ log }: { log: SessionLog }): ReactNode {
@@ -30,8 +31,8 @@ export function LiveLog({ log }: { log: SessionLog }): ReactNode {
             onPress={live ? () => openTrack(ref.track.id) : undefined}
           >
             <Spine
-              above={lineOf(next?.arrival)}
-              below={lineOf(arrival)}
+              above={next?.arrival && LINES[next.arrival.origin]}
+              below={arrival && LINES[arrival.origin]}
               dot={next ? 'faint' : 'accent'}
             >
               <Row gap="md" style={{ height }}>

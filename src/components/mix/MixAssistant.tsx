@@ -73,7 +73,9 @@ export function MixAssistant(): ReactNode {
             onChangeText={setText}
           />
         </Column>
-        {playing?.state === 'live' && !searching && <GetMeTo from={playing.track} played={played} />}
+        {playing?.state === 'live' && !searching && (
+          <GetMeTo from={playing.track} played={played} />
+        )}
       </Row>
       <TapShield after={playing?.entry.id} />
     </Column>

@@ -14,7 +14,11 @@ function NothingToPlay(): ReactNode {
   return (
     <Scroll>
       <Header title={t('mix.title')} />
-      <EmptyState icon="git-merge-outline" title={t('mix.pick.title')} body={t('mix.pick.noTracks')}>
+      <EmptyState
+        icon="git-merge-outline"
+        title={t('mix.pick.title')}
+        body={t('mix.pick.noTracks')}
+      >
         <Button label={t('mix.pick.import')} onPress={() => router.push('/import')} />
         <Button
           variant="tonal"
