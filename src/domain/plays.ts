@@ -104,6 +104,10 @@ export function playTimes(library: Library, log: SessionLog | undefined): Map<st
   );
 }
 
+export function pairKey({ from, track }: PlayedPair): string {
+  return from.id + track.id;
+}
+
 function livePairs(library: Library, ids: Night['pairs'], tolerance: number): PlayedPair[] {
   return ids.flatMap(([fromId, toId]) => {
     const from = findLiveTrack(library, fromId);
@@ -135,7 +139,20 @@ export function proposedMatches(library: Library, tolerance: number): PlayedPair
   return unsavedPairs(library, Array.from(playedPairs(library).keys()), tolerance);
 }
 
+/** Stops at the first proposal, so it is cheap enough to ask after every play. */
+export function hasProposals(library: Library): boolean {
+  for (const fromId of playedPairs(library).keys()) {
+    if (unsavedPairs(library, [fromId], 0).length > 0) return true;
+  }
+  return false;
+}
+
 /** The pairs of one session in the order played, saved or not. */
 export function sessionPairs(library: Library, log: SessionLog, tolerance: number): PlayedPair[] {
   return livePairs(library, readNight(library, log).pairs, tolerance);
+}
+
+/** A session's tracks in order, without the double loads. */
+export function sessionTrackIds(library: Library, log: SessionLog): string[] {
+  return readNight(library, log).trackIds;
 }

@@ -70,8 +70,3 @@ export function endSession(notebook: Notebook): Promise<Undo | undefined> {
       });
   });
 }
-
-/** An empty name takes the name away. */
-export function nameSession(notebook: Notebook, id: string, name: string): Promise<Session> {
-  return notebook.write((edit) => edit.update('session', id, { name: name.trim() || undefined }));
-}
