@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { AppTheme } from '@/components/shell/AppTheme';
 import { CannotOpenScreen } from '@/components/shell/CannotOpenScreen';
+import { LoadingScreen } from '@/components/shell/LoadingScreen';
 import { OtherTabScreen } from '@/components/shell/OtherTabScreen';
 import { RootStack } from '@/components/shell/RootStack';
 import { ICON_FONT } from '@/components/ui';
@@ -31,8 +32,10 @@ export default function RootLayout(): ReactNode {
           <OtherTabScreen />
         ) : (
           <WorkspaceProvider
-            renderLoading={() => null}
-            renderFailure={(error, retry) => canDraw && <CannotOpenScreen error={error} onRetry={retry} />}
+            renderLoading={(ownerId) => canDraw && <LoadingScreen ownerId={ownerId} />}
+            renderFailure={(error, retry) =>
+              canDraw && <CannotOpenScreen error={error} onRetry={retry} />
+            }
           >
             {canDraw && <RootStack />}
           </WorkspaceProvider>

@@ -4,13 +4,15 @@ import type { Updates } from './updates';
 /** Installs the app for use offline. A new version then waits until it is asked for. */
 export function watchForUpdates(): Updates | undefined {
   if (!('serviceWorker' in navigator)) return undefined;
-  const workers = navigator.serviceWorker;
-  const waiting = createStore<{ worker: ServiceWorker | null }>(() => ({ worker: null }));
+  const offered = createStore(() => false);
+  let waiting: ServiceWorker | null = null;
 
   function watch(registration: ServiceWorkerRegistration): void {
-    // The first version waits for a moment too, with none before it.
-    const look = (): void =>
-      waiting.setState({ worker: registration.active && registration.waiting });
+    function look(): void {
+      // The first version waits for a moment too, with none before it.
+      waiting = registration.active && registration.waiting;
+      offered.setState(waiting !== null);
+    }
     const follow = (): void => registration.installing?.addEventListener('statechange', look);
     registration.addEventListener('updatefound', follow);
     follow();
@@ -22,16 +24,15 @@ export function watchForUpdates(): Updates | undefined {
   }
 
   // With no network, or where the browser refuses, the next launch tries again.
-  workers.register('/service-worker.js').then(watch, () => undefined);
+  navigator.serviceWorker.register('/service-worker.js').then(watch, () => undefined);
 
   return {
-    isReady: () => waiting.getState().worker !== null,
-    subscribe: waiting.subscribe,
-    apply() {
-      const { worker } = waiting.getState();
-      if (worker?.state !== 'installed') return location.reload();
-      worker.addEventListener('statechange', () => location.reload(), { once: true });
-      worker.postMessage({ type: 'SKIP_WAITING' });
+    offered,
+    postpone: () => offered.setState(false),
+    restart() {
+      if (waiting?.state !== 'installed') return location.reload();
+      waiting.addEventListener('statechange', () => location.reload(), { once: true });
+      waiting.postMessage({ type: 'SKIP_WAITING' });
     },
   };
 }

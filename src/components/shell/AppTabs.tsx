@@ -25,7 +25,7 @@ export function AppTabs(): ReactNode {
       }}
     >
       {TABS.map(({ name, icon }) => (
-        <Trigger key={name} name={name}>
+        <Trigger key={name} name={name} disableAutomaticContentInsets>
           <Trigger.Icon
             src={{
               default: <Trigger.VectorIcon family={Ionicons} name={`${icon}-outline`} />,

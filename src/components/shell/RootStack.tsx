@@ -4,6 +4,7 @@ import { ToastHost } from '@/components/ui';
 import { useNeedsWelcome } from '@/state/account';
 import { useStoreUpdates } from '@/state/billing';
 import { useDailyPurge } from '@/state/useDailyPurge';
+import { useSessionCopy } from '@/state/useSessionCopy';
 
 const MODALS = ['edit-track', 'import', 'paywall', 'sign-in'];
 
@@ -11,6 +12,7 @@ const MODALS = ['edit-track', 'import', 'paywall', 'sign-in'];
 export function RootStack(): ReactNode {
   const needsWelcome = useNeedsWelcome();
   useDailyPurge();
+  useSessionCopy();
   useStoreUpdates();
 
   return (

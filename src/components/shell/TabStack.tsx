@@ -1,14 +1,24 @@
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Stack, useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Column } from '@/components/ui';
+import { AboveTabs } from './AboveTabs';
+import { TabFooter } from './TabFooter';
 
 /** Keeps a tab's first screen beneath any other, so that Back works after a reload or a link. */
 export const TAB_STACK_SETTINGS = { anchor: 'index' };
 
 export function TabStack(): ReactNode {
+  const focused = useIsFocused();
+  // Native tabs mount all five at launch, and each would go through the whole library.
+  const [visited, setVisited] = useState(focused);
+  if (focused && !visited) setVisited(true);
+  if (!visited) return null;
+
   return (
-    <SafeAreaProvider>
-      <Stack screenOptions={{ headerShown: false }} />
-    </SafeAreaProvider>
+    <Column fill aria-hidden={!focused}>
+      <AboveTabs footer={<TabFooter />}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </AboveTabs>
+    </Column>
   );
 }

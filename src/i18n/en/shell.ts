@@ -1,5 +1,13 @@
 export const shell = {
-  tabs: { library: 'Library', mix: 'Mix', build: 'Build', insights: 'Insights', settings: 'Settings' },
+  tabs: {
+    library: 'Library',
+    mix: 'Mix',
+    build: 'Build',
+    insights: 'Insights',
+    settings: 'Settings',
+  },
+  opening: 'Opening',
+  update: { ready: 'A new version is ready', later: 'Later', apply: 'Update' },
   retry: 'Retry',
   otherTab: {
     title: 'Open in another tab',
