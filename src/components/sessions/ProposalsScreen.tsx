@@ -9,7 +9,6 @@ import {
   Heading,
   List,
   Pill,
-  Row,
   RowFrame,
   Screen,
   Text,
