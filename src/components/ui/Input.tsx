@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { font, radius, size, space, useColors, useScheme } from '@/theme';
 
@@ -11,15 +11,24 @@ export interface InputProps extends TextInputProps {
 
 /** The outlined box that `TextField` and `SearchField` share. */
 export function Input(props: InputProps): ReactNode {
-  const { invalid, leading, trailing, onFocus, onBlur, style, ...rest } = props;
+  const { invalid, leading, trailing, autoFocus, ref, onFocus, onBlur, style, ...rest } = props;
   const colors = useColors();
   const scheme = useScheme();
   const [focused, setFocused] = useState(false);
   const borderColor = invalid ? colors.clash : focused ? colors.accent : colors.line;
+
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput);
+  useEffect(() => {
+    // After every other effect, or a menu that is closing would take the focus back.
+    if (autoFocus) queueMicrotask(() => input.current?.focus());
+  }, [autoFocus]);
+
   return (
     <View style={[styles.box, { borderColor, backgroundColor: colors.panel }]}>
       {leading && <View style={styles.leading}>{leading}</View>}
       <TextInput
+        ref={input}
         aria-invalid={invalid}
         placeholderTextColor={colors.faint}
         cursorColor={colors.accent}

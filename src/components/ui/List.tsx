@@ -4,6 +4,11 @@ import { Platform, StyleSheet } from 'react-native';
 
 export type ListProps<T> = LegendListProps<T> & { ref?: Ref<LegendListRef> };
 
+const PHONE_KEYBOARD = {
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: 'on-drag',
+} as const;
+
 /** A list of any length. Its rows are recycled, so they must keep no state of their own. */
 export function List<T>(props: ListProps<T>): ReactNode {
   return (
@@ -11,9 +16,7 @@ export function List<T>(props: ListProps<T>): ReactNode {
       recycleItems
       // The compiler renews `renderItem` exactly when something that it reads has changed.
       extraData={props.renderItem}
-      keyboardShouldPersistTaps="handled"
-      // A browser takes any scroll for a drag, and would blur the search field as results change.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      {...(Platform.OS !== 'web' && PHONE_KEYBOARD)}
       style={styles.list}
       {...props}
     />
