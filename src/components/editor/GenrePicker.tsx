@@ -32,7 +32,13 @@ export function GenrePicker({ current, onPick, onClose }: GenrePickerProps): Rea
     onClose();
   }
 
-  function pickTyped(): void {
+  function submit(): void {
+    const best = findGenreByName(library, typed) ?? found[0];
+    if (typed && best) pick(best.id);
+    else create();
+  }
+
+  function create(): void {
     if (name.success) void run(() => addGenre(notebook, name.data).then(pick));
   }
 
@@ -47,7 +53,7 @@ export function GenrePicker({ current, onPick, onClose }: GenrePickerProps): Rea
           value={text}
           error={typed && name.error?.issues[0]?.message}
           onChangeText={setText}
-          onSubmitEditing={pickTyped}
+          onSubmitEditing={submit}
         />
       </Column>
       <Scroll>
@@ -68,7 +74,7 @@ export function GenrePicker({ current, onPick, onClose }: GenrePickerProps): Rea
             icon="add"
             color="accent"
             title={t('track.editor.createGenre', { name: name.data })}
-            onPress={pickTyped}
+            onPress={create}
           />
         )}
       </Scroll>
