@@ -1,12 +1,19 @@
 import type { ComponentType } from 'react';
 import type { PaneProps } from '@/components/panes/PaneScreen';
 import { PlaylistPane } from '@/components/panes/PlaylistPane';
+import { SessionPane } from '@/components/panes/SessionPane';
+import { SetPane } from '@/components/panes/SetPane';
 import { TrackPane } from '@/components/panes/TrackPane';
 import { PlaylistList } from '@/components/playlists/PlaylistList';
+import { SessionList } from '@/components/sessions/SessionList';
+import { SetList } from '@/components/sets/SetList';
 import type { IconName } from '@/components/ui';
 import type { Library } from '@/domain/library';
 import { matchIndex } from '@/domain/matches';
 import { livePlaylists } from '@/domain/playlists';
+import { sessionTotals } from '@/domain/sessions';
+import { savedSets } from '@/domain/sets';
+import { HOUR_MS } from '@/domain/time';
 import { liveTracks } from '@/domain/tracks';
 import { t } from '@/i18n';
 import { joinFacts } from '@/i18n/format';
@@ -49,6 +56,29 @@ export const SEGMENTS: readonly Segment[] = [
     summarize: (library) => t('library.count.playlists', { count: livePlaylists(library).length }),
     List: PlaylistList,
     Pane: PlaylistPane,
+  },
+  {
+    name: 'sets',
+    route: '/library/set',
+    icon: 'git-commit-outline',
+    summarize: (library) => t('library.count.sets', { count: savedSets(library).length }),
+    List: SetList,
+    Pane: SetPane,
+  },
+  {
+    name: 'sessions',
+    route: '/library/session',
+    icon: 'time-outline',
+    summarize(library) {
+      const { count, ms } = sessionTotals(library);
+      const hours = Math.round(ms / HOUR_MS);
+      return joinFacts(
+        t('library.count.sessions', { count }),
+        hours > 0 && t('library.count.hours', { count: hours }),
+      );
+    },
+    List: SessionList,
+    Pane: SessionPane,
   },
 ];
 

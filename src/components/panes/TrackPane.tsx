@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MissingRecord } from '@/components/deleted/MissingRecord';
+import { PlayedAfter } from '@/components/mix/PlayedAfter';
 import { MatchDialog, type MatchEnds } from '@/components/track/MatchDialog';
 import { MatchSection } from '@/components/track/MatchSection';
 import { TrackActions } from '@/components/track/TrackActions';
@@ -69,6 +70,7 @@ export function TrackPane({ id, onClose, onSelect }: TrackPaneProps): ReactNode 
         </Row>
         <TrackNote title={t('track.field.notes')} text={track.notes} />
         <MatchSection {...section} />
+        <PlayedAfter trackId={track.id} onOpen={section.onOpen} />
         <MatchSection incoming {...section} />
         {!roomy && (
           <>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column, SectionLabel, Text } from '@/components/ui';
 import { matchesFrom, matchesInto } from '@/domain/matches';
+import { nightsPlayed } from '@/domain/plays';
 import type { Track } from '@/domain/records';
 import { t } from '@/i18n';
 import { useLibrary } from '@/state/notebook';
@@ -31,7 +32,7 @@ export function MatchSection(props: MatchSectionProps): ReactNode {
           <MatchRow
             key={match.track.id}
             match={match}
-            nights={0}
+            nights={nightsPlayed(library, from.id, to.id)}
             roomy={roomy}
             onOpen={() => onOpen(match.track.id)}
             onEdit={() => onEdit({ from, to })}

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { openMix } from '@/components/mix/navigation';
+import { usePlay } from '@/components/mix/usePlay';
 import { Button, Row } from '@/components/ui';
 import type { Track } from '@/domain/records';
 import { t } from '@/i18n';
@@ -13,8 +15,14 @@ interface TrackActionsProps {
 
 export function TrackActions({ track, onMatch }: TrackActionsProps): ReactNode {
   const [picking, setPicking] = useState(false);
+  const play = usePlay();
   return (
     <Row wrap gap="sm">
+      <Button
+        icon="play"
+        label={t('track.detail.play')}
+        onPress={async () => (await play(track.id)) && openMix()}
+      />
       <Button
         variant="tonal"
         icon="add"

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column, Heading, Row, Tile } from '@/components/ui';
 import { findGenre } from '@/domain/genres';
+import { playCounts } from '@/domain/plays';
 import type { Track } from '@/domain/records';
 import { t } from '@/i18n';
 import { formatBpm, formatClock, joinFacts, MISSING } from '@/i18n/format';
@@ -14,7 +15,7 @@ interface TrackSummaryProps {
 
 export function TrackSummary({ track, aside }: TrackSummaryProps): ReactNode {
   const genre = useFromLibrary((library) => findGenre(library, track.genreId));
-  const plays = 0;
+  const plays = useFromLibrary((library) => playCounts(library).get(track.id) ?? 0);
   const length = track.durationSeconds !== undefined && formatClock(track.durationSeconds * 1000);
   return (
     <>
