@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { tokens } from '@/platform/tokens';
 import { onWakeUp } from '@/platform/wakeUps';
 import { createAccounts, type Accounts } from '@/services/account/accounts';
+import { forgetNowPlaying } from '@/services/sessionCopy';
 import { AccountContext } from './account';
 import { NotebookContext } from './notebook';
 import { useServices, type Services } from './services';
@@ -20,7 +21,7 @@ const accountsByServices = new WeakMap<Services, Accounts>();
 function accountsOf(services: Services): Accounts {
   const accounts =
     accountsByServices.get(services) ??
-    createAccounts({ ...services, tokens, fetch, forget: async () => undefined });
+    createAccounts({ ...services, tokens, fetch, forget: forgetNowPlaying });
   accountsByServices.set(services, accounts);
   return accounts;
 }

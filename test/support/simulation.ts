@@ -9,6 +9,7 @@ import { deleteRecords, restoreRecord } from '@/services/deleting';
 import { saveMatch, saveMatches } from '@/services/matches';
 import { LimitError } from '@/services/notebook';
 import { deleteForever, purgeExpired } from '@/services/purge';
+import { endSession, playTrack } from '@/services/sessions';
 import { listReplaced, reinstate } from '@/services/sync/review';
 import {
   editTrack,
@@ -67,15 +68,11 @@ const DEEDS: Record<string, (device: TestDevice, pick: number) => unknown> = {
       const fields = { name: `Crate ${pick}`, trackIds: trackIds(device) };
       edit.create('playlist', fields, choose(liveRecords(edit.library, 'playlist'), pick)?.id);
     }),
-  play: (device, pick) =>
-    device.notebook.write((edit) => {
-      const trackId = choose(trackIds(device), pick);
-      const session =
-        choose(liveRecords(edit.library, 'session'), pick) ??
-        edit.create('session', { status: 'open', startedAt: edit.now });
-      if (trackId)
-        edit.create('sessionEntry', { sessionId: session.id, trackId, playedAt: edit.now });
-    }),
+  play(device, pick) {
+    const id = choose(trackIds(device), pick);
+    return id && playTrack(device.notebook, id);
+  },
+  endSession: (device) => endSession(device.notebook),
   delete(device, pick) {
     const record = someRecord(device, pick, false);
     return record && deleteRecords(device.notebook, record.entity, [record.id]);

@@ -3,7 +3,8 @@ import { supersedes, type Change } from '@/domain/changes';
 import { losesWork } from '@/domain/conflicts';
 import { findVersion, type Library } from '@/domain/library';
 import { ENTITIES, type Tombstone } from '@/domain/records';
-import type { Notebook } from '../notebook';
+import { readSlot, slotValue, type Notebook } from '../notebook';
+import { GUIDES } from '../sessions';
 import { listReplaced } from '../sync/review';
 import { draftsToMove } from './drafts';
 
@@ -43,7 +44,10 @@ async function move(from: Notebook, to: Notebook, restamp: (old: Stamp) => Stamp
     }
     await transaction.store(winners, { queuedAt: to.now() });
     await saveReplaced(transaction.sql, losers, to.now());
-    await transaction.storeValues(draftsToMove(from, values));
+    await transaction.storeValues({
+      ...draftsToMove(from, values),
+      ...slotValue(GUIDES, readSlot(source.values, GUIDES) ?? readSlot(values, GUIDES)),
+    });
   });
 }
 

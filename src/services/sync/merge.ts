@@ -8,24 +8,22 @@ import { findVersion } from '@/domain/library';
 import { slotValue, type Notebook, type Transaction } from '../notebook';
 import { UNREADABLE } from './slots';
 
-export interface Incoming {
-  /** The latest version of each record. */
-  versions: Map<string, Change>;
-  unreadable: unknown[];
+/** A change from the server. One that this version of the app cannot read is left as it came. */
+export type Incoming = Change | { unreadable: unknown };
+
+export function readIncoming(raw: unknown): Incoming {
+  const change = parseChange(raw);
+  return 'payload' in change ? change : { unreadable: raw };
 }
 
-export function readIncoming(
-  received: readonly unknown[],
-  into: Incoming = { versions: new Map(), unreadable: [] },
-): Incoming {
-  for (const raw of received) {
-    const change = parseChange(raw);
-    if ('payload' in change) {
-      const key = change.entity + change.payload.id;
-      if (supersedes(change, into.versions.get(key))) into.versions.set(key, change);
-    } else into.unreadable.push(raw);
+function latestVersions(incoming: readonly Incoming[]): Iterable<Change> {
+  const latest = new Map<string, Change>();
+  for (const change of incoming) {
+    if ('unreadable' in change) continue;
+    const key = change.entity + change.payload.id;
+    if (supersedes(change, latest.get(key))) latest.set(key, change);
   }
-  return into;
+  return latest.values();
 }
 
 async function recountUnreadable(transaction: Transaction): Promise<void> {
@@ -36,12 +34,12 @@ async function recountUnreadable(transaction: Transaction): Promise<void> {
 export async function merge(
   notebook: Notebook,
   transaction: Transaction,
-  { versions, unreadable }: Incoming,
+  incoming: readonly Incoming[],
 ): Promise<void> {
   const { sql, state } = transaction;
   const winners: Change[] = [];
   const rivals: { theirs: Change; ours: Change }[] = [];
-  for (const theirs of versions.values()) {
+  for (const theirs of latestVersions(incoming)) {
     const ours = findVersion(state.library, theirs.entity, theirs.payload.id);
     if (supersedes(theirs, ours)) winners.push(theirs);
     if (ours && state.queue.pending > 0) rivals.push({ theirs, ours });
@@ -64,6 +62,8 @@ export async function merge(
   await transaction.store(winners);
   await clearPending(sql, settled);
   await saveReplaced(sql, losers, notebook.now());
+
+  const unreadable = incoming.filter((item) => 'unreadable' in item).map((item) => item.unreadable);
   await saveUnreadable(sql, unreadable);
   if (unreadable.length > 0) await recountUnreadable(transaction);
 }
@@ -71,7 +71,7 @@ export async function merge(
 /** After an update, the app may understand what it had to set aside. */
 export function rereadUnreadable(notebook: Notebook): Promise<void> {
   return notebook.transact(async (transaction) => {
-    await merge(notebook, transaction, readIncoming(await takeUnreadable(transaction.sql)));
+    await merge(notebook, transaction, (await takeUnreadable(transaction.sql)).map(readIncoming));
     await recountUnreadable(transaction);
   });
 }

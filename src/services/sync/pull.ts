@@ -9,7 +9,11 @@ import { CURSOR, SYNCED_AT } from './slots';
 
 const CLOCK_TOLERANCE_MS = 1000;
 
-async function fetchPage({ notebook, api, clock }: SyncRun, cursor: string): Promise<PullReply> {
+interface Page extends PullReply {
+  changes: Incoming[];
+}
+
+async function fetchPage({ notebook, api, clock }: SyncRun, cursor: string): Promise<Page> {
   const sentAt = clock();
   const page = await api.pull(cursor);
   const halfTrip = Math.abs(clock() - sentAt) / 2;
@@ -20,7 +24,7 @@ async function fetchPage({ notebook, api, clock }: SyncRun, cursor: string): Pro
   if (Math.abs(offset - known) > halfTrip + CLOCK_TOLERANCE_MS) {
     await notebook.write((edit) => edit.set(CLOCK_OFFSET, offset));
   }
-  return page;
+  return { ...page, changes: page.changes.map(readIncoming) };
 }
 
 /** An idle poll leaves the disk alone, but for noting the time once an hour. */
@@ -38,7 +42,7 @@ function bringsNothing(notebook: Notebook, page: PullReply): boolean {
   );
 }
 
-function commit(notebook: Notebook, incoming: Incoming, last: PullReply): Promise<void> {
+function commit(notebook: Notebook, incoming: Incoming[], last: PullReply): Promise<void> {
   return notebook.transact(async (transaction) => {
     await merge(notebook, transaction, incoming);
     await cacheEntitlement(transaction, last);
@@ -62,34 +66,34 @@ export async function pull(run: SyncRun): Promise<void> {
   let page = await fetchPage(run, readSlot(notebook.getState().values, CURSOR) ?? '');
   if (!page.reset && bringsNothing(notebook, page)) return;
 
-  let incoming: Incoming | undefined;
+  let incoming: Incoming[] = [];
   let done = 0;
   for (;;) {
     if (page.reset) {
       await startOver(notebook);
-      incoming = undefined;
+      incoming = [];
       done = 0;
     }
 
-    // The next page downloads while this one is read and stored. Its failure is met further down.
+    // The next page is fetched and read while this one is stored. Its failure is met further down.
     const next = page.more ? fetchPage(run, page.cursor) : undefined;
     next?.catch(() => undefined);
 
     done += page.changes.length;
     onProgress?.({ direction: 'down', done, total: done + page.remaining });
-    incoming = readIncoming(page.changes, incoming);
+    incoming = incoming.concat(page.changes);
 
     // A commit costs screens time in proportion to the library, so commits grow with it.
-    if (!next || incoming.versions.size >= done / 3) {
+    if (!next || incoming.length >= done / 3) {
       await commit(notebook, incoming, page);
-      incoming = undefined;
+      incoming = [];
     }
     if (!next) return;
 
     try {
       page = await next;
     } catch (error) {
-      if (incoming) await commit(notebook, incoming, page);
+      if (incoming.length > 0) await commit(notebook, incoming, page);
       throw error;
     }
   }

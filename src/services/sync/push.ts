@@ -8,7 +8,7 @@ import {
 import { MAX_PUSH_BYTES, MAX_PUSH_CHANGES, type PushReply } from '@/domain/api';
 import { isRefusal, pushBody, type Api } from '../api';
 import type { Notebook } from '../notebook';
-import { merge, readIncoming } from './merge';
+import { merge, readIncoming, type Incoming } from './merge';
 import type { SyncRun } from './run';
 
 type Result = PushReply['results'][number];
@@ -42,11 +42,13 @@ async function settle(notebook: Notebook, results: readonly Result[]): Promise<v
   if (results.length === 0) return;
   const accepted: number[] = [];
   const failures = new Map<number, Failure>();
-  const winners = readIncoming([]);
-  for (const { id, status, error, winner } of results) {
+  const winners: Incoming[] = [];
+  for (const { id, status, error, winner: raw } of results) {
+    const winner = raw ? readIncoming(raw) : undefined;
+    if (winner) winners.push(winner);
     if (status !== 200) {
       failures.set(Number(id), error ?? { code: 'refused' });
-    } else if (winner && readIncoming([winner], winners).unreadable.at(-1) === winner) {
+    } else if (winner && 'unreadable' in winner) {
       // The edit waits, to be kept as a replaced one once its winner can be read.
       failures.set(Number(id), { code: 'needs_update' });
     } else accepted.push(Number(id));

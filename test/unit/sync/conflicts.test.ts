@@ -1,9 +1,11 @@
 import { differencesOf, nameOf } from '@/components/sync/describeVersion';
 import { liveRecords } from '@/domain/library';
+import { openSession } from '@/domain/sessions';
 import { DAY_MS } from '@/domain/time';
 import { deleteRecords, restoreRecord } from '@/services/deleting';
 import { saveMatch, saveMatches } from '@/services/matches';
 import { deleteForever, purgeExpired } from '@/services/purge';
+import { playTrack } from '@/services/sessions';
 import { dismissReplaced, listReplaced, reinstate } from '@/services/sync/review';
 import { editTrack, signedInDevice, stock, trackOn } from '../../support/device';
 import { createMemoryServer } from '../../support/memoryServer';
@@ -136,4 +138,17 @@ describe('two devices that change one record', () => {
     expect(trackOn(laptop, a.id)).toEqual(trackOn(phone, a.id));
     expect(trackOn(laptop, a.id).deletedAt).toBeUndefined();
   });
+});
+
+it('leaves two devices that each started a session offline in their own, and ends neither', async () => {
+  await playTrack(laptop.notebook, a.id);
+  await playTrack(phone.notebook, b.id);
+  await sync(laptop, phone, laptop);
+  const played = ({ library, notebook }) =>
+    openSession(library, notebook.deviceId, notebook.now()).entries.map(({ trackId }) => trackId);
+  expect([played(laptop), played(phone)]).toEqual([[a.id], [b.id]]);
+  expect(liveRecords(laptop.library, 'session').map(({ status }) => status)).toEqual([
+    'open',
+    'open',
+  ]);
 });
