@@ -3,9 +3,17 @@ import { MAX_PUSH_CHANGES, parseChange, type PushReply } from '@/domain/api';
 import { supersedes, type Change } from '@/domain/changes';
 import { MAX_PAYLOAD_DEPTH } from '../limits';
 import { describeIssue, parseRequest, Refusal } from '../refusal';
+import { cursorAt } from './cursor';
 
 /** For each change that was turned down, the stored version that beat it or the reason. */
 export type Setbacks = Map<Change, Change | Refusal>;
+
+export interface Stored {
+  setbacks: Setbacks;
+  /** The account's version before the changes and after them, with no other write between. */
+  before: number;
+  after: number;
+}
 
 const batchSchema = z.object({ changes: z.array(z.unknown()) });
 const namedBatchSchema = z.object({ changes: z.array(z.looseObject({ id: z.string().max(200) })) });
@@ -39,8 +47,9 @@ function readBatch(body: unknown): { id: string; change: Change | Refusal }[] {
 /** Answers each change of a push. `store` gets valid changes only, and one per record. */
 export async function answerBatch(
   body: unknown,
-  store: (changes: Change[]) => Promise<Setbacks>,
-): Promise<PushReply['results']> {
+  epoch: string,
+  store: (changes: Change[]) => Promise<Stored>,
+): Promise<Omit<PushReply, 'serverTime'>> {
   const batch = readBatch(body);
   const latest = new Map<string, Change>();
   for (const { change } of batch) {
@@ -49,13 +58,14 @@ export async function answerBatch(
     if (supersedes(change, latest.get(key))) latest.set(key, change);
   }
 
-  const setbacks = await store([...latest.values()]);
+  const { setbacks, before, after } = await store([...latest.values()]);
 
-  return batch.map(({ id, change }) => {
+  const results = batch.map(({ id, change }) => {
     if (change instanceof Refusal) return { id, status: change.status, ...change.body };
     const offered = latest.get(recordKey(change)) ?? change;
     const outcome = setbacks.get(offered) ?? offered;
     if (outcome instanceof Refusal) return { id, status: outcome.status, ...outcome.body };
     return { id, status: 200, winner: supersedes(outcome, change) ? outcome : undefined };
   });
+  return { results, cursors: { before: cursorAt(epoch, before), after: cursorAt(epoch, after) } };
 }

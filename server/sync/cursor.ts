@@ -17,10 +17,14 @@ export function readCursor(cursor: string, head: Position): { after: number; res
     : { after: 0, reset: cursor !== '' };
 }
 
+export function cursorAt(epoch: string, version: number): string {
+  return `${epoch}:${version}`;
+}
+
 export function progressAt(
   version: number,
   head: Position,
 ): Pick<PullReply, 'cursor' | 'more' | 'remaining'> {
   const remaining = head.version - version;
-  return { cursor: `${head.epoch}:${version}`, more: remaining > 0, remaining };
+  return { cursor: cursorAt(head.epoch, version), more: remaining > 0, remaining };
 }

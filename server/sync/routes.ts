@@ -23,12 +23,12 @@ export function syncRoutes(context: Context): Router {
   });
 
   router.post('/sync/push', signedIn, pushBody, async (request, response: SignedInResponse) => {
-    const { id } = response.locals.account;
+    const { id, head } = response.locals.account;
     await countRequest(context, 'transfersPerAccount', id);
-    const results = await answerBatch(request.body, (changes) =>
+    const answer = await answerBatch(request.body, head.epoch, (changes) =>
       storeChanges(context, id, changes),
     );
-    response.json({ results, serverTime: toTimestamp(context.clock()) } satisfies PushReply);
+    response.json({ ...answer, serverTime: toTimestamp(context.clock()) } satisfies PushReply);
   });
 
   return router;

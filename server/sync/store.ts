@@ -2,7 +2,7 @@ import type { Change } from '@/domain/changes';
 import type { Context } from '../context';
 import { inTransaction } from '../database';
 import { Refusal, signedOut } from '../refusal';
-import type { Setbacks } from './batch';
+import type { Stored } from './batch';
 import { CHANGE_JSON } from './changeJson';
 
 // Held until the commit, so an account's versions become visible in order and no reader skips one.
@@ -57,20 +57,21 @@ const MERGE = `
     WHERE id = $1 AND total.version IS NOT NULL
   )
   SELECT place::integer, verdict,
-    CASE WHEN verdict = 'older' AND sum(held_bytes) OVER (ORDER BY place) - held_bytes < $5 THEN (
+    CASE WHEN verdict = 'older' AND sum(held_bytes) OVER so_far - held_bytes < $5 THEN (
       SELECT ${CHANGE_JSON} FROM records WHERE (user_id, entity, id) = ($1, judged.entity, judged.id)
     ) END AS winner
-  FROM judged WHERE verdict IN ('older', 'no room')`;
+  FROM judged WHERE verdict <> 'newer'
+  WINDOW so_far AS (PARTITION BY verdict ORDER BY place)`;
 
-interface SetbackRow {
+interface UnwrittenRow {
   /** In the batch, from 1. */
   place: number;
-  verdict: 'older' | 'no room';
+  verdict: 'older' | 'repeated' | 'no room';
   /** Left out once the reply is full. */
   winner: string | null;
 }
 
-function toSetback({ verdict, winner }: SetbackRow): Change | Refusal {
+function toSetback({ verdict, winner }: UnwrittenRow): Change | Refusal {
   if (verdict === 'no room') {
     return new Refusal(
       'quota_exceeded',
@@ -87,7 +88,7 @@ export async function storeChanges(
   { pool, clock, limits }: Context,
   userId: string,
   changes: readonly Change[],
-): Promise<Setbacks> {
+): Promise<Stored> {
   const columns = [
     changes.map(({ entity }) => entity),
     changes.map(({ payload }) => payload.id),
@@ -100,7 +101,7 @@ export async function storeChanges(
     changes.map(({ payload }) => JSON.stringify(payload)).join('\n'),
   ];
 
-  const { rows } = await inTransaction(pool, async (client) => {
+  const { unwritten, before } = await inTransaction(pool, async (client) => {
     const locked = await client.query<{ version: string; stored_bytes: string }>(LOCK_ACCOUNT, [
       userId,
     ]);
@@ -108,7 +109,14 @@ export async function storeChanges(
     if (!account) throw signedOut();
     const isFull = Number(account.stored_bytes) >= limits.storageBytes;
     const terms = [userId, account.version, isFull, new Date(clock()), limits.replyBytes];
-    return client.query<SetbackRow>(MERGE, [...terms, ...columns]);
+    const { rows } = await client.query<UnwrittenRow>(MERGE, [...terms, ...columns]);
+    return { unwritten: rows, before: Number(account.version) };
   });
-  return new Map(rows.map((row) => [changes[row.place - 1] as Change, toSetback(row)]));
+
+  const turnedDown = unwritten.filter(({ verdict }) => verdict !== 'repeated');
+  return {
+    setbacks: new Map(turnedDown.map((row) => [changes[row.place - 1] as Change, toSetback(row)])),
+    before,
+    after: before + changes.length - unwritten.length,
+  };
 }

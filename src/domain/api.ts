@@ -74,6 +74,8 @@ export const pushReplySchema = z.object({
       winner: z.unknown().optional(),
     }),
   ),
+  /** The account's cursor around this push. A device at `before` need not pull its own changes. */
+  cursors: z.object({ before: z.string(), after: z.string() }),
   serverTime: timestampSchema,
 });
 

@@ -52,6 +52,7 @@ export function createMemoryServer(options: MemoryServerOptions = {}) {
 
   async function store(account: MemoryAccount, changes: Change[]) {
     const setbacks: Setbacks = new Map();
+    const before = account.version;
     for (const change of changes) {
       const key = recordKey(change);
       const held = account.records.get(key)?.change;
@@ -62,7 +63,7 @@ export function createMemoryServer(options: MemoryServerOptions = {}) {
         account.records.set(key, { change, version: ++account.version, receivedAt: clock() });
       }
     }
-    return setbacks;
+    return { setbacks, before, after: account.version };
   }
 
   const routes: Record<string, (call: Call) => unknown> = {
@@ -82,8 +83,8 @@ export function createMemoryServer(options: MemoryServerOptions = {}) {
       accounts.erase(accounts.authenticate(token), parseRequest(codeSchema, body.code)),
     async 'POST /sync/push'({ body, token }) {
       const account = accounts.authenticate(token);
-      const results = await answerBatch(body, (changes) => store(account, changes));
-      return { results, serverTime: planOf(account).serverTime };
+      const answer = await answerBatch(body, String(epoch), (changes) => store(account, changes));
+      return { ...answer, serverTime: planOf(account).serverTime };
     },
     'GET /sync/pull'({ query, token }) {
       const account = accounts.authenticate(token);

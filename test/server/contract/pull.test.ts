@@ -20,6 +20,27 @@ describe.each(BOTH_SERVERS)('pulling from the %s server', (_name, start) => {
     expect(await dj.pull(cursor)).toMatchObject({ changes: arrivals, more: false, reset: false });
   });
 
+  it("lets a device skip its own push, and never another's", async () => {
+    const cursorsAround = async (...batch: object[]) => {
+      const changes = batch.map((change, n) => ({ id: `${n}`, ...change }));
+      return (await dj.send('POST /sync/push', { changes })).body.cursors;
+    };
+    await dj.push([saved('Repeated'), saved('Beaten', later(1))]);
+    const { cursor } = await dj.pull();
+    const own = await cursorsAround(
+      saved('Repeated'),
+      saved('Beaten'),
+      saved('New'),
+      saved('New'),
+      saved(''),
+    );
+    expect(own).toEqual({ before: cursor, after: (await dj.pull()).cursor });
+
+    await dj.push([saved('From elsewhere')]);
+    expect((await cursorsAround(saved('Next'))).before).not.toBe(own.after);
+    expect(titlesOf((await dj.pull(own.after)).changes)).toEqual(['From elsewhere', 'Next']);
+  });
+
   it('pages through a library that is edited meanwhile', async () => {
     const tracks = manySaved(250);
     await dj.push(tracks);
