@@ -1,4 +1,9 @@
-import * as SecureStore from 'expo-secure-store';
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
 
 export interface TokenStore {
   read(userId: string): Promise<string | null>;
@@ -9,10 +14,10 @@ export interface TokenStore {
 const keyOf = (userId: string): string => `blendline.token.${userId}`;
 
 // Readable while the phone is locked, and never carried to another phone by a backup.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokens: TokenStore = {
-  read: (userId) => SecureStore.getItemAsync(keyOf(userId), OPTIONS),
-  save: (userId, token) => SecureStore.setItemAsync(keyOf(userId), token, OPTIONS),
-  remove: (userId) => SecureStore.deleteItemAsync(keyOf(userId), OPTIONS),
+  read: (userId) => getItemAsync(keyOf(userId), OPTIONS),
+  save: (userId, token) => setItemAsync(keyOf(userId), token, OPTIONS),
+  remove: (userId) => deleteItemAsync(keyOf(userId), OPTIONS),
 };

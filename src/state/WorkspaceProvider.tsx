@@ -2,12 +2,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { tokens } from '@/platform/tokens';
-import { onWakeUp } from '@/platform/wakeUps';
 import { createAccounts, type Accounts } from '@/services/account/accounts';
 import { forgetNowPlaying } from '@/services/sessionCopy';
 import { AccountContext } from './account';
 import { NotebookContext } from './notebook';
 import { useServices, type Services } from './services';
+import { useKeepSynced } from './useKeepSynced';
 
 interface WorkspaceProviderProps {
   children: ReactNode;
@@ -30,11 +30,9 @@ function accountsOf(services: Services): Accounts {
 export function WorkspaceProvider(props: WorkspaceProviderProps): ReactNode {
   const accounts = accountsOf(useServices());
   const state = useStore(accounts);
-  const sync = state.status === 'open' ? state.workspace.account?.sync : undefined;
 
   useEffect(() => void accounts.open(), [accounts]);
-  useEffect(() => sync?.start(), [sync]);
-  useEffect(() => sync && onWakeUp(sync.syncNow), [sync]);
+  useKeepSynced(state.status === 'open' ? state.workspace.account?.sync : undefined);
 
   if (state.status === 'starting') return null;
   if (state.status === 'loading') return props.renderLoading(state.ownerId);

@@ -52,9 +52,11 @@ test("two accounts on one device see nothing of each other's, and unsent work wa
 }) => {
   const { page } = app;
   await startSignedIn(app, server);
-  await page.getByRole('searchbox').fill('amber');
   await page.context().setOffline(true);
   await app.seed({ records });
+  await app.tab('Library').click();
+  await page.getByRole('searchbox').fill('amber');
+  await app.tab('Settings').click();
   await button(app, 'Sign out').click();
   await expect(app.text('On this device only: 1 unsent change.')).toBeVisible();
   await button(app, 'Sign out').click();

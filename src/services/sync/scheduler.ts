@@ -80,6 +80,7 @@ export function createSync(run: SyncRun, queryClient: QueryClient): Sync {
     queryFn: attempt,
     networkMode: 'always',
     retry: false,
+    refetchOnWindowFocus: false,
     enabled: () => !paused(),
     refetchInterval: ({ state }) =>
       !paused() && (failures === 0 ? POLL_MS : backoffMs(failures, state.error)),
