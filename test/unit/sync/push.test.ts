@@ -85,6 +85,21 @@ describe('pushing', () => {
     expect(laptop.queue.pending).toBe(0);
   });
 
+  it("does not download its own changes again, yet misses none of another device's", async () => {
+    const downloaded = [];
+    const count = ({ direction, total }) => direction === 'down' && downloaded.push(total);
+    await stock(laptop, 3500);
+    await laptop.sync(count);
+    await laptop.sync(count);
+    expect(downloaded).toEqual([]);
+
+    const [{ id }] = await stock(phone, 1);
+    await stock(laptop, 1);
+    laptop.network = pushing((_request, send) => phone.sync().then(send));
+    for (const device of [laptop, laptop]) await device.sync();
+    expect(trackOn(laptop, id)).toBeDefined();
+  });
+
   it('counts bytes and not characters, and fails an oversized record alone', async () => {
     const tracks = await stock(laptop, 800);
     await laptop.notebook.write((edit) => {
