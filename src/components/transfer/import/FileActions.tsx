@@ -32,7 +32,8 @@ function ListKinds({ file, preview }: FileActionsProps): ReactNode {
   const items = file.state === 'read' ? file.contents.lists : [];
   const unsure = preview.plan.lists.filter(({ item }) => item.maybeHistory && items.includes(item));
   return unsure.map(({ item, entity, name = '' }) => {
-    const question = t('transfer.files.listKind', { name });
+    const question =
+      items.length > 1 ? t('transfer.files.listKind', { name }) : t('transfer.files.fileKind');
     return (
       <Actions key={item.sourceKey} note={question}>
         <Choice

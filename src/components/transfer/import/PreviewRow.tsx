@@ -57,7 +57,7 @@ export function PreviewRow({ row, onEdit, onTick }: PreviewRowProps): ReactNode 
       <TrackName track={track} greyed={!ticked}>
         <Text variant="caption" color="faint" numberOfLines={1}>
           <Text variant="caption" color={warning && ticked ? 'stretch' : FLAG_COLORS[flag]}>
-            {joinFacts(!row.planned?.changed && t(`transfer.rows.flag.${flag}`), warning)}
+            {joinFacts((flag !== 'known' || !warning) && t(`transfer.rows.flag.${flag}`), warning)}
           </Text>
           {[track.genre, track.mood].map((fact) => (fact ? ` · ${fact}` : '')).join('')}
         </Text>
