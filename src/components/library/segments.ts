@@ -34,6 +34,15 @@ export interface Segment {
   Pane: ComponentType<PaneProps & { onSelect(id: string): void }>;
 }
 
+function summarizeSessions(library: Library): string {
+  const { count, ms } = sessionTotals(library);
+  const hours = Math.round(ms / HOUR_MS);
+  return joinFacts(
+    t('library.count.sessions', { count }),
+    hours > 0 && t('library.count.hours', { count: hours }),
+  );
+}
+
 const TRACKS: Segment = {
   name: 'tracks',
   route: '/library/track',
@@ -69,14 +78,7 @@ export const SEGMENTS: readonly Segment[] = [
     name: 'sessions',
     route: '/library/session',
     icon: 'time-outline',
-    summarize(library) {
-      const { count, ms } = sessionTotals(library);
-      const hours = Math.round(ms / HOUR_MS);
-      return joinFacts(
-        t('library.count.sessions', { count }),
-        hours > 0 && t('library.count.hours', { count: hours }),
-      );
-    },
+    summarize: summarizeSessions,
     List: SessionList,
     Pane: SessionPane,
   },
