@@ -68,9 +68,6 @@ export function createAccounts(device: Device): Accounts {
     if (owners.length > 0) await registry.update({ claimed: false, discarded: [] });
   }
 
-  const takeAnonymous = (into: Notebook): Promise<void> =>
-    withCopy(device, undefined, (anonymous) => moveAnonymous(anonymous, into));
-
   /** `moved` is the current account's copy, if it is open and holds what it claimed. */
   async function load(moved?: Notebook): Promise<void> {
     let notebook = moved;
@@ -80,7 +77,10 @@ export function createAccounts(device: Device): Accounts {
       // A switch shows the old workspace to the last, so that screens and navigation stay mounted.
       if (store.getState().status !== 'open') setState({ status: 'loading', ownerId }, true);
       notebook ??= await openCopy(device, ownerId);
-      if (registry.entries.claimed && !moved) await takeAnonymous(notebook);
+      if (registry.entries.claimed && !moved) {
+        const into = notebook;
+        await withCopy(device, undefined, (anonymous) => moveAnonymous(anonymous, into));
+      }
       await removeLeftovers();
       await returnWaitingDrafts(notebook);
       await enter(notebook);
@@ -106,7 +106,8 @@ export function createAccounts(device: Device): Accounts {
       await leave(workspace);
       await notebook.write((edit) => edit.set(CLOCK_OFFSET, clockOffset));
       await registry.update({ current: user, claimed: !before.current, kept });
-      await (before.current ? device.tokens.remove(before.current.id) : takeAnonymous(notebook));
+      if (before.current) await device.tokens.remove(before.current.id);
+      else await moveAnonymous(workspace.notebook, notebook);
     } catch (error) {
       // Nothing has moved, as on a full disk: go on as before the sign-in.
       await Promise.allSettled([

@@ -1,4 +1,4 @@
-import { saveReplaced } from '@/database/replacedEdits';
+import { saveReplaced, type ReplacedEdit } from '@/database/replacedEdits';
 import { supersedes, type Change } from '@/domain/changes';
 import { losesWork } from '@/domain/conflicts';
 import { findVersion, type Library } from '@/domain/library';
@@ -26,9 +26,13 @@ export function versionsOf({ tables }: Library): Change[] {
 }
 
 /** One commit under the merge rule, so moving again after a crash does no harm. */
-async function move(from: Notebook, to: Notebook, restamp: (old: Stamp) => Stamp): Promise<void> {
+async function move(
+  from: Notebook,
+  to: Notebook,
+  restamp: (old: Stamp) => Stamp,
+  replaced: readonly ReplacedEdit[] = [],
+): Promise<void> {
   const source = from.getState();
-  const replaced = await listReplaced(from, source.queue.replaced);
   await to.transact(async (transaction) => {
     const { library, values } = transaction.state;
     const winners: Change[] = [];
@@ -64,6 +68,7 @@ export function moveAnonymous(from: Notebook, to: Notebook): Promise<void> {
 }
 
 /** Keeps the stamps, so that the latest edit still wins when several devices upload their copies. */
-export function moveOldCopy(from: Notebook, to: Notebook): Promise<void> {
-  return move(from, to, (stamp) => stamp);
+export async function moveOldCopy(from: Notebook, to: Notebook): Promise<void> {
+  const replaced = await listReplaced(from, from.getState().queue.replaced);
+  return move(from, to, (stamp) => stamp, replaced);
 }

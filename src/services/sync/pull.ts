@@ -9,11 +9,7 @@ import { CURSOR, SYNCED_AT } from './slots';
 
 const CLOCK_TOLERANCE_MS = 1000;
 
-interface Page extends PullReply {
-  changes: Incoming[];
-}
-
-async function fetchPage({ notebook, api, clock }: SyncRun, cursor: string): Promise<Page> {
+async function fetchPage({ notebook, api, clock }: SyncRun, cursor: string): Promise<PullReply> {
   const sentAt = clock();
   const page = await api.pull(cursor);
   const halfTrip = Math.abs(clock() - sentAt) / 2;
@@ -24,7 +20,7 @@ async function fetchPage({ notebook, api, clock }: SyncRun, cursor: string): Pro
   if (Math.abs(offset - known) > halfTrip + CLOCK_TOLERANCE_MS) {
     await notebook.write((edit) => edit.set(CLOCK_OFFSET, offset));
   }
-  return { ...page, changes: page.changes.map(readIncoming) };
+  return page;
 }
 
 /** An idle poll leaves the disk alone, but for noting the time once an hour. */
@@ -61,40 +57,47 @@ function startOver(notebook: Notebook): Promise<void> {
   });
 }
 
+/** Work that is awaited later, so that an early failure does not count as unhandled. */
+function forLater<T>(work: Promise<T>): Promise<T> {
+  work.catch(() => undefined);
+  return work;
+}
+
 export async function pull(run: SyncRun): Promise<void> {
   const { notebook, onProgress } = run;
   let page = await fetchPage(run, readSlot(notebook.getState().values, CURSOR) ?? '');
   if (!page.reset && bringsNothing(notebook, page)) return;
 
-  let incoming: Incoming[] = [];
+  // Network, reading and disk work side by side. After a failed commit no later one runs.
+  let stored: Promise<void> = Promise.resolve();
+  let unstored: Incoming[] = [];
   let done = 0;
+  async function storeNext(write: () => Promise<void>): Promise<void> {
+    await stored;
+    stored = forLater(write());
+  }
+  const flush = (): Promise<void> => storeNext(() => commit(notebook, unstored.splice(0), page));
+
   for (;;) {
+    const next = page.more ? forLater(fetchPage(run, page.cursor)) : undefined;
     if (page.reset) {
-      await startOver(notebook);
-      incoming = [];
+      await storeNext(() => startOver(notebook));
+      unstored = [];
       done = 0;
     }
-
-    // The next page is fetched and read while this one is stored. Its failure is met further down.
-    const next = page.more ? fetchPage(run, page.cursor) : undefined;
-    next?.catch(() => undefined);
-
     done += page.changes.length;
     onProgress?.({ direction: 'down', done, total: done + page.remaining });
-    incoming = incoming.concat(page.changes);
+    unstored = unstored.concat(page.changes.map(readIncoming));
 
     // A commit costs screens time in proportion to the library, so commits grow with it.
-    if (!next || incoming.length >= done / 3) {
-      await commit(notebook, incoming, page);
-      incoming = [];
-    }
-    if (!next) return;
+    if (!next || unstored.length >= done / 4) await flush();
+    if (!next) return stored;
 
-    try {
-      page = await next;
-    } catch (error) {
-      if (incoming.length > 0) await commit(notebook, incoming, page);
+    page = await next.catch(async (error: unknown) => {
+      // What has arrived need not be fetched again.
+      await flush();
+      await stored;
       throw error;
-    }
+    });
   }
 }

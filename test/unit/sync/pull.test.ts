@@ -62,6 +62,18 @@ describe('pulling', () => {
     expect(titlesOn(phone)).toEqual(titlesOn(laptop));
   });
 
+  it('skips no page when one commit of several fails', async () => {
+    await stock(laptop, 55);
+    await laptop.sync();
+    let commits = 0;
+    phone.beforeWrite = (statement) => {
+      if (statement.includes('INTO records') && ++commits === 2) throw new Error('disk is full');
+    };
+    await expect(phone.sync()).rejects.toThrow('disk is full');
+    await phone.sync();
+    expect(titlesOn(phone)).toEqual(titlesOn(laptop));
+  });
+
   it('neither writes nor tells screens when there is nothing new', async () => {
     const heard = jest.fn();
     phone.beforeWrite = heard;
