@@ -4,14 +4,17 @@ import { StyleSheet } from 'react-native';
 import { Button, Column, EmptyState, Header, Screen, Scroll } from '@/components/ui';
 import { librarySpread } from '@/domain/insights/spread';
 import { matchIndex } from '@/domain/matches';
+import { playCounts } from '@/domain/plays';
 import { sessionTotals } from '@/domain/sessions';
 import { liveTracks } from '@/domain/tracks';
 import { t } from '@/i18n';
 import { joinFacts } from '@/i18n/format';
 import { size, space, useIsWide } from '@/theme';
 import { EnergySection } from './EnergySection';
-import { HistorySections } from './HistorySections';
 import { KeysSection } from './KeysSection';
+import { MonthsSection } from './MonthsSection';
+import { NoPlaysYet } from './NoPlaysYet';
+import { RankingSection } from './RankingSection';
 import { TempoSection } from './TempoSection';
 import { useLibraryInView } from './useLibraryInView';
 
@@ -20,6 +23,7 @@ export function InsightsScreen(): ReactNode {
   const isWide = useIsWide();
   const tracks = liveTracks(library).length;
   const nights = sessionTotals(library).count;
+  const hasPlays = playCounts(library).size > 0;
   const { keys, tempos, energies } = librarySpread(library);
   const totals = joinFacts(
     t('common.tracks', { count: tracks }),
@@ -41,9 +45,18 @@ export function InsightsScreen(): ReactNode {
               <KeysSection keys={keys} />
               <TempoSection tempos={tempos} />
               <EnergySection energies={energies} />
+              {hasPlays && <MonthsSection library={library} />}
             </Column>
             <Column fill={isWide}>
-              <HistorySections library={library} />
+              {hasPlays ? (
+                <>
+                  <RankingSection library={library} name="played" />
+                  <RankingSection library={library} name="transitions" />
+                  <RankingSection library={library} name="deadEnds" />
+                </>
+              ) : (
+                <NoPlaysYet />
+              )}
             </Column>
           </Column>
         )}

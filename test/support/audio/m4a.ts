@@ -30,7 +30,11 @@ export function mediaTrack(seconds: number, handler = 'soun', version = 0) {
   const width = version === 1 ? 8 : 4;
   const times = join(zeros(2 * width), be(44_100), be(seconds * 44_100, width));
   const header = atom('mdhd', [version, 0, 0, 0], times, zeros(4));
-  const media = atom('mdia', header, atom('hdlr', zeros(8), handler, zeros(13)));
+  const codec = atom('mp4a', zeros(16), be(2, 2), be(16, 2), zeros(4), be(44_100, 2), zeros(2));
+  const frames = Math.round((seconds * 44_100) / 1024);
+  const sizes = atom('stsz', zeros(8), be(frames), zeros(frames * 4));
+  const samples = atom('minf', atom('stbl', atom('stsd', zeros(4), be(1), codec), sizes));
+  const media = atom('mdia', header, atom('hdlr', zeros(8), handler, zeros(13)), samples);
   return atom('trak', atom('tkhd', zeros(12), be(1), zeros(68)), media);
 }
 
