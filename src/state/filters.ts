@@ -1,4 +1,5 @@
-import { useRouter } from 'expo-router';
+import { router, useNavigation, usePathname } from 'expo-router';
+import type { NavigationProp } from 'expo-router/react-navigation';
 import type { TrackFilters } from '@/domain/search';
 import type { TrackSort } from '@/domain/trackOrder';
 import { createAccountStore } from './accountStore';
@@ -28,10 +29,14 @@ export const useFilters = createAccountStore<FilterState>((set) => ({
 
 /** Opens the Library, from any tab, on the tracks that pass the given filters. */
 export function useShowInLibrary(): (filters: TrackFilters) => void {
-  const router = useRouter();
+  const tabs = useNavigation<NavigationProp<{ library: undefined }>>();
+  const onLibrary = usePathname() === '/library';
   const showOnly = useFilters((state) => state.showOnly);
   return (filters) => {
     showOnly(filters);
-    router.navigate('/library?segment=tracks');
+    if (onLibrary) return;
+    // A plain link would stack a second list on whatever the Library's tab has open.
+    tabs.navigate('library');
+    router.dismissTo('/library?segment=tracks');
   };
 }

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { openMix } from '@/components/mix/navigation';
 import { usePlay } from '@/components/mix/usePlay';
 import { Button, Row } from '@/components/ui';
 import type { Track } from '@/domain/records';
 import { t } from '@/i18n';
+import { space } from '@/theme';
 import type { MatchEnds } from './MatchDialog';
 import { TrackPicker } from './TrackPicker';
 
@@ -19,17 +21,20 @@ export function TrackActions({ track, onMatch }: TrackActionsProps): ReactNode {
   return (
     <Row wrap gap="sm">
       <Button
+        style={styles.button}
         icon="play"
         label={t('track.detail.play')}
         onPress={async () => (await play(track.id)) && openMix()}
       />
       <Button
+        style={styles.button}
         variant="tonal"
         icon="add"
         label={t('track.match.add')}
         onPress={() => setPicking(true)}
       />
       <Button
+        style={styles.button}
         variant="tonal"
         label={t('track.detail.buildSet')}
         onPress={() => router.navigate(`/build?start=${track.id}`)}
@@ -44,3 +49,5 @@ export function TrackActions({ track, onMatch }: TrackActionsProps): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: space.md } });
