@@ -5,7 +5,14 @@ import { CAVEAT_KINDS, PLAN_MODES, planSet, STOP_REASONS } from './planner/plan'
 import { LENGTH_UNITS, openingOf, type Pace, type PlanRequest } from './planner/request';
 import { filledBy, openPlaces } from './planner/schedule';
 import { tracksInPool } from './playlists';
-import { idSchema, setStepSchema, toleranceSchema, type Track } from './records';
+import {
+  idSchema,
+  setStepSchema,
+  timestampSchema,
+  toleranceSchema,
+  type DjSet,
+  type Track,
+} from './records';
 import { placeSteps, summarizeSet } from './sets';
 import { findLiveTrack, trackRef } from './tracks';
 
@@ -25,8 +32,8 @@ const draftStepSchema = setStepSchema
 
 /** The set that is open in Build. It stays on this device until it is saved. */
 export const setDraftSchema = z.object({
-  /** The saved set that this is an edit of. */
-  setId: idSchema.optional(),
+  /** The saved set that it was opened from, as that set then stood. */
+  source: z.object({ id: idSchema, updatedAt: timestampSchema }).optional(),
   brief: briefSchema,
   steps: z.array(draftStepSchema).min(1),
   /** How the generator fared, from step `from` on. Dropped once the tracks are changed by hand. */
@@ -48,6 +55,11 @@ export interface Generation {
   brief: Brief;
   start: Track;
   from: number;
+}
+
+/** Not once the set has been changed elsewhere: saving over it would lose that change. */
+export function isEditOf({ source }: SetDraft, set: DjSet): boolean {
+  return source?.id === set.id && source.updatedAt === set.updatedAt;
 }
 
 /** The brief less the options that only looking ahead can honour. */

@@ -1,7 +1,7 @@
 import { findLive } from '@/domain/library';
 import type { Plan } from '@/domain/planner/plan';
 import type { DjSet } from '@/domain/records';
-import { setDraftSchema, type Generation, type SetDraft } from '@/domain/setDraft';
+import { isEditOf, setDraftSchema, type Generation, type SetDraft } from '@/domain/setDraft';
 import { SET_LENGTH_RANGE } from '@/domain/sets';
 import { resolveTrackId } from '@/domain/tracks';
 import type { Undo } from './deleting';
@@ -44,8 +44,8 @@ export function adoptPlan(notebook: Notebook, generation: Generation, plan: Plan
       ...plan.tracks.map(({ id }) => byTrack.get(id) ?? { id: edit.newId(), trackId: id }),
     ];
     // From another start track it is another set, which must not be saved over the first.
-    const setId = steps[0]?.id === old[0]?.id ? current?.setId : undefined;
-    return { setId, brief, steps, outcome: { from, stop: plan.stop, caveats: plan.caveats } };
+    const source = steps[0]?.id === old[0]?.id ? current?.source : undefined;
+    return { source, brief, steps, outcome: { from, stop: plan.stop, caveats: plan.caveats } };
   });
 }
 
@@ -53,7 +53,7 @@ export function reopenSet(notebook: Notebook, set: DjSet): Promise<Undo> {
   const { min, max } = SET_LENGTH_RANGE;
   const amount = Math.min(max, Math.max(min, set.steps.length));
   return replaceDraft(notebook, () => ({
-    setId: set.id,
+    source: set,
     steps: set.steps,
     brief: { mode: 'stepByStep', length: { unit: 'tracks', amount }, tolerance: set.bpmTolerance },
   }));
@@ -63,13 +63,16 @@ export function discardDraft(notebook: Notebook): Promise<Undo> {
   return replaceDraft(notebook, () => undefined);
 }
 
-/** Saves over the set that the draft was opened from, unless `asNew` or that set is deleted. */
+/** Saves over the set that the draft was opened from, unless `asNew` or that set has changed. */
 export function saveDraft(notebook: Notebook, name: string, asNew = false): Promise<DjSet> {
   return notebook.write((edit) => {
-    const { setId, brief, steps } = openDraft(edit);
+    const draft = openDraft(edit);
+    const { source, brief, steps } = draft;
     const fields = setFields(edit, { name, bpmTolerance: brief.tolerance, steps });
-    const original = setId !== undefined && !asNew && findLive(edit.library, 'set', setId);
+    const original = source && !asNew && findLive(edit.library, 'set', source.id);
     edit.set(SET_DRAFT, undefined);
-    return original ? edit.update('set', original.id, fields) : edit.create('set', fields);
+    return original && isEditOf(draft, original)
+      ? edit.update('set', original.id, fields)
+      : edit.create('set', fields);
   });
 }

@@ -68,20 +68,16 @@ export function BuildScreen(): ReactNode {
     if (start && (await generator.generate({ brief, start, from: 0 }))) showSet();
   }
 
-  const form = (
-    <>
-      <Header title={t('build.title')} subtitle={t('build.subtitle')}>
-        {draft && !wide && (
-          <IconButton icon="close" label={t('build.backToSet')} onPress={showSet} />
-        )}
-      </Header>
-      <BriefForm inputs={inputs} onGenerate={generate} />
-    </>
+  const header = (
+    <Header title={t('build.title')} subtitle={t('build.subtitle')}>
+      {draft && !wide && <IconButton icon="close" label={t('build.backToSet')} onPress={showSet} />}
+    </Header>
   );
+  const form = <BriefForm header={header} inputs={inputs} onGenerate={generate} />;
   const set = draft ? (
     <>
       <DraftHeader
-        setId={draft.setId}
+        draft={draft}
         onAdjust={wide || !start ? undefined : () => requestStart(start.id)}
       />
       <DraftSteps draft={draft} inputs={inputs} generator={generator} />

@@ -10,21 +10,21 @@ import {
   Row,
 } from '@/components/ui';
 import { findLive } from '@/domain/library';
+import { isEditOf, type SetDraft } from '@/domain/setDraft';
 import { t } from '@/i18n';
 import { discardDraft, saveDraft } from '@/services/setDraft';
 import { useFromLibrary, useNotebook } from '@/state/notebook';
 
 interface DraftHeaderProps {
-  /** The saved set that the draft is an edit of. */
-  setId: string | undefined;
+  draft: SetDraft;
   /** Shows the inputs, where they are not already beside the set. */
   onAdjust?(): void;
 }
 
-export function DraftHeader({ setId, onAdjust }: DraftHeaderProps): ReactNode {
+export function DraftHeader({ draft, onAdjust }: DraftHeaderProps): ReactNode {
   const notebook = useNotebook();
-  const original = useFromLibrary((library) =>
-    setId === undefined ? undefined : findLive(library, 'set', setId),
+  const original = useFromLibrary(
+    (library) => draft.source && findLive(library, 'set', draft.source.id),
   );
   const [saving, setSaving] = useState<{ asNew: boolean }>();
   const replaced = saving?.asNew ? undefined : original;
@@ -64,7 +64,7 @@ export function DraftHeader({ setId, onAdjust }: DraftHeaderProps): ReactNode {
           title={saving.asNew ? t('build.saveAsNew') : t('build.save')}
           placeholder={t('build.namePlaceholder')}
           initialValue={replaced?.name}
-          hint={replaced && t('build.saveOver')}
+          hint={replaced && t(isEditOf(draft, replaced) ? 'build.saveOver' : 'build.saveBeside')}
           onSubmit={save}
           onClose={() => setSaving(undefined)}
         />

@@ -30,7 +30,7 @@ export function useBrief(draft: SetDraft | undefined): BriefInputs {
   const mode = usePreferences(({ lookAhead }) => (lookAhead ? 'lookAhead' : 'stepByStep'));
 
   // A reopened set brings its own length and tolerance, so changes belong to one set.
-  const setId = draft?.setId;
+  const setId = draft?.source?.id;
   const [changed, setChanged] = useState<{ setId?: string; fields?: Partial<Brief> }>({});
   const fields = changed.setId === setId ? changed.fields : undefined;
 

@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { EnergyCurve } from '@/components/charts/EnergyCurve';
 import { MissingRecord } from '@/components/deleted/MissingRecord';
+import { useFollow } from '@/components/mix/useFollow';
 import { describeSet } from '@/components/sets/describeSet';
 import { RehearseButton } from '@/components/sets/RehearseButton';
 import { SetMenu } from '@/components/sets/SetMenu';
 import { StepList } from '@/components/sets/StepList';
 import { ExportDialog } from '@/components/transfer/ExportDialog';
-import { Column, Heading, IconButton, Row, TopBar } from '@/components/ui';
+import { Button, Column, Heading, IconButton, Row, TopBar } from '@/components/ui';
 import { findLive } from '@/domain/library';
 import { placeSteps, summarizeSet } from '@/domain/sets';
 import { t } from '@/i18n';
@@ -17,6 +18,7 @@ import type { PaneProps } from './PaneScreen';
 export function SetPane({ id, onClose }: PaneProps): ReactNode {
   const notebook = useNotebook();
   const library = useLibrary();
+  const { followSet } = useFollow();
   const [exporting, setExporting] = useState(false);
   const set = findLive(library, 'set', id);
 
@@ -50,6 +52,7 @@ export function SetPane({ id, onClose }: PaneProps): ReactNode {
             <Column gap="md">
               <Heading title={set.name} subtitle={describeSet(summarizeSet(steps))} />
               <Row wrap gap="sm">
+                <Button icon="play" label={t('set.play')} onPress={() => followSet(id)} />
                 <RehearseButton steps={steps} />
               </Row>
             </Column>

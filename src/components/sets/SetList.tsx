@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { attempt, Button, EmptyState, List, ListRow, Scroll } from '@/components/ui';
+import { useOpenTab } from '@/components/ui/useOpenTab';
 import { placeSteps, savedSets, summarizeSet } from '@/domain/sets';
 import { t } from '@/i18n';
 import { deleteRecords } from '@/services/deleting';
@@ -12,12 +12,12 @@ interface SetListProps {
   onOpen(id: string): void;
 }
 
-const openBuild = (): void => router.navigate('/build');
-
 export function SetList({ selectedId, onOpen }: SetListProps): ReactNode {
   const notebook = useNotebook();
+  const openTab = useOpenTab();
   const library = useLibrary();
   const sets = savedSets(library);
+  const openBuild = (): void => openTab('build');
 
   if (sets.length === 0) {
     return (

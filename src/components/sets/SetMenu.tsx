@@ -1,19 +1,17 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { attempt, Button, Dialog, MenuButton, PromptDialog, Text } from '@/components/ui';
+import { useOpenTab } from '@/components/ui/useOpenTab';
 import type { DjSet } from '@/domain/records';
+import { isEditOf } from '@/domain/setDraft';
 import { t } from '@/i18n';
 import { deleteRecords } from '@/services/deleting';
 import { reopenSet, SET_DRAFT } from '@/services/setDraft';
 import { duplicateSet, renameSet } from '@/services/sets';
 import { useNotebook, useSlot } from '@/state/notebook';
 
-function showBuild(): void {
-  router.navigate('/build');
-}
-
 export function SetMenu({ set, onDeleted }: { set: DjSet; onDeleted(): void }): ReactNode {
   const notebook = useNotebook();
+  const openTab = useOpenTab();
   const draft = useSlot(SET_DRAFT);
   const [dialog, setDialog] = useState<'rename' | 'draftInTheWay'>();
   const closeDialog = (): void => setDialog(undefined);
@@ -22,11 +20,16 @@ export function SetMenu({ set, onDeleted }: { set: DjSet; onDeleted(): void }): 
 
   function showDraft(): void {
     closeDialog();
-    showBuild();
+    openTab('build');
   }
 
   async function reopen(): Promise<void> {
     if (await attempt(() => reopenSet(notebook, set))) showDraft();
+  }
+
+  function edit(): unknown {
+    if (!draft) return reopen();
+    return isEditOf(draft, set) ? showDraft() : setDialog('draftInTheWay');
   }
 
   async function duplicate(): Promise<unknown> {
@@ -48,7 +51,7 @@ export function SetMenu({ set, onDeleted }: { set: DjSet; onDeleted(): void }): 
             icon: 'color-wand-outline',
             label: t('set.edit'),
             hint: t('set.editHint'),
-            onPress: draft ? () => setDialog('draftInTheWay') : reopen,
+            onPress: edit,
           },
           { icon: 'create-outline', label: t('common.rename'), onPress: () => setDialog('rename') },
           {

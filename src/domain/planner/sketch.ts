@@ -25,9 +25,9 @@ const STUCK_IN_KEY = 100;
 
 /** Energy levels by which a track may miss the shape before that costs proven steps. */
 export const SHAPE_SLACK = 1;
-// In unproven steps: three levels off the shape weigh as much as one, as do four repeated tracks.
-const OFF_SHAPE = 1 / 4;
-const REPEATED_TRACK = 1 / 4;
+// Both count in unproven steps. The cost of a miss grows with its square.
+const OFF_SHAPE = 1 / 2;
+const REPEATED_TRACK = 1 / 2;
 
 export function firstSketch({ graph, request, waypoints }: Search): Sketch {
   const opening = openingOf(request);

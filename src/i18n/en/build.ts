@@ -75,6 +75,7 @@ export const build = {
   save: 'Save set',
   saveAsNew: 'Save as a new set',
   saveOver: 'This replaces the saved set.',
+  saveBeside: 'The saved set has changed since you opened it, so this is saved as a new set.',
   namePlaceholder: 'Friday warm-up',
   discard: 'Discard and start again',
   discardChanges: 'Discard changes',

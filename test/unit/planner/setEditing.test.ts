@@ -133,11 +133,20 @@ describe('the draft', () => {
     const set = await save(a, c);
     await reopenSet(notebook, set);
     await generate(a);
-    expect((await saveDraft(notebook, 'Friday')).id).toBe(set.id);
+    const edited = await saveDraft(notebook, 'Friday');
+    expect([edited.id, drawn(edited)]).toEqual([set.id, 'A = B ~ C ~ D']);
 
-    await reopenSet(notebook, set);
+    await reopenSet(notebook, edited);
     await generate(e);
     expect((await saveDraft(notebook, 'Saturday')).id).not.toBe(set.id);
+  });
+
+  test('a set that was changed meanwhile is not saved over', async () => {
+    const set = await save(a, c);
+    await reopenSet(notebook, set);
+    await savedSetEditor(notebook, set.id).update(set.steps[1].id, { note: 'loop' });
+    await saveDraft(notebook, 'Friday');
+    expect(savedSets(library()).map(drawn).sort()).toEqual(['A ~ C', 'A ~ C (loop)']);
   });
 
   test('changes to a set that was deleted meanwhile are saved as a new one', async () => {
