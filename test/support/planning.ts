@@ -1,15 +1,32 @@
 import fc from 'fast-check';
 import { fitBetween } from '@/domain/fit';
+import { derivedId } from '@/domain/ids';
 import type { CamelotKey } from '@/domain/keys';
 import type { Library } from '@/domain/library';
 import { findMatch } from '@/domain/matches';
 import type { PlanRequest } from '@/domain/planner/request';
-import type { Track } from '@/domain/records';
+import type { DjSet, Track } from '@/domain/records';
 import { liveTracks } from '@/domain/tracks';
 import { aMatch, aTrack, libraryOf, STAMP } from './records';
 
 export function aSong(title: string, camelotKey?: CamelotKey, bpm?: number, energy?: number) {
   return aTrack(title, { camelotKey, bpm, energy });
+}
+
+export function aSet(name: string, tracks: readonly Track[]): DjSet {
+  const steps = tracks.map(({ id }, at) => ({
+    id: derivedId(`test:${name}:${at}`),
+    trackId: id,
+    origin: 'auto' as const,
+  }));
+  return {
+    id: derivedId(`test:${name}`),
+    name,
+    startTrackId: tracks[0].id,
+    bpmTolerance: 6,
+    steps,
+    ...STAMP,
+  };
 }
 
 export function aRequest(start: Track, tracks: number, more: Partial<PlanRequest> = {}) {
