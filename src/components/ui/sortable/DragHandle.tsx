@@ -14,12 +14,17 @@ interface DragHandleProps {
   onPress(): void;
 }
 
-function usePan(index: number, controls: DragControls, onLift: () => void): PanGesture {
+function usePan(
+  index: number,
+  controls: DragControls,
+  onLift: (lifted: boolean) => void,
+): PanGesture {
   return Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-4, 4])
+    .onBegin(() => onLift(false))
     .onStart(() => {
-      onLift();
+      onLift(true);
       controls.begin(index);
     })
     .onUpdate(({ translationY }) => controls.follow(translationY))
@@ -30,7 +35,7 @@ function usePan(index: number, controls: DragControls, onLift: () => void): PanG
 export function DragHandle({ name, index, controls, onStep, onPress }: DragHandleProps): ReactNode {
   // A browser ends a drag with a click, which must not open the menu.
   const dragged = useRef(false);
-  const pan = usePan(index, controls, () => (dragged.current = true));
+  const pan = usePan(index, controls, (lifted) => (dragged.current = lifted));
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false}>
@@ -38,8 +43,10 @@ export function DragHandle({ name, index, controls, onStep, onPress }: DragHandl
           icon="reorder-two-outline"
           color="faint"
           label={t('common.reorder.handle', { name })}
-          onPressIn={() => (dragged.current = false)}
-          onPress={() => dragged.current || onPress()}
+          onPress={() => {
+            if (!dragged.current) onPress();
+            dragged.current = false;
+          }}
           {...onKeys({ ArrowUp: () => onStep(-1), ArrowDown: () => onStep(1) })}
         />
       </View>

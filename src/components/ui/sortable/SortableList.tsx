@@ -1,6 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { radius, size, useColors } from '@/theme';
 import { List } from '../List';
 import { attempt } from '../useAction';
@@ -22,12 +22,10 @@ interface SortableListProps<T> {
   footer?: ReactElement;
 }
 
-function displacement(drag: Drag | undefined, index: number): ViewStyle | undefined {
-  if (!drag) return undefined;
-  const { from, to, rowHeight } = drag;
-  if (index === from) return styles.lifted;
-  if (index < Math.min(from, to) || index > Math.max(from, to)) return undefined;
-  return { transform: [{ translateY: index > from ? -rowHeight : rowHeight }] };
+/** The row that a drop would put at `place`, if the drag has passed that place. */
+function rowMovedTo(place: number, { from, to }: Drag): number | undefined {
+  if (place < Math.min(from, to) || place > Math.max(from, to)) return undefined;
+  return place === to ? from : place + Math.sign(to - from);
 }
 
 /** A list to reorder that stays virtualised, since a playlist can hold thousands of tracks. */
@@ -41,7 +39,34 @@ export function SortableList<T>(props: SortableListProps<T>): ReactNode {
   const move = (from: number, to: number): unknown =>
     to >= 0 && to < data.length && attempt(() => onMove(from, to));
   const { drag, top, controls } = useDrag(list, headerHeight, move);
-  const dragged = drag && data[drag.from];
+  const likenessOf = (index: number): ReactNode =>
+    data[index] && renderRow(data[index], index, <View style={styles.handleRoom} />);
+
+  // A list clips what leaves a row's place, so a place shows a likeness of the row that moved in.
+  function renderPlace(item: T, index: number): ReactNode {
+    const moved = drag && rowMovedTo(index, drag);
+    const handle = (
+      <DragHandle
+        name={nameOf(item)}
+        index={index}
+        controls={controls}
+        onStep={(by) => move(index, index + by)}
+        onPress={() => setMenu({ name: nameOf(item), index })}
+      />
+    );
+    return (
+      <View>
+        <View collapsable={false} style={moved !== undefined && [styles.unseen, styles.aside]}>
+          {renderRow(item, index, handle)}
+        </View>
+        {moved !== undefined && (
+          <View aria-hidden style={moved === drag?.from && styles.unseen}>
+            {likenessOf(moved)}
+          </View>
+        )}
+      </View>
+    );
+  }
 
   return (
     <View style={styles.frame}>
@@ -59,28 +84,14 @@ export function SortableList<T>(props: SortableListProps<T>): ReactNode {
           </View>
         }
         ListFooterComponent={footer}
-        renderItem={({ item, index }) => (
-          <View style={displacement(drag, index)}>
-            {renderRow(
-              item,
-              index,
-              <DragHandle
-                name={nameOf(item)}
-                index={index}
-                controls={controls}
-                onStep={(by) => move(index, index + by)}
-                onPress={() => setMenu({ name: nameOf(item), index })}
-              />,
-            )}
-          </View>
-        )}
+        renderItem={({ item, index }) => renderPlace(item, index)}
       />
-      {drag && dragged !== undefined && (
+      {drag && (
         <Animated.View
           aria-hidden
           style={[styles.floating, { backgroundColor: raised, transform: [{ translateY: top }] }]}
         >
-          {renderRow(dragged, drag.from, <View style={styles.handleRoom} />)}
+          {likenessOf(drag.from)}
         </Animated.View>
       )}
       {menu && (
@@ -97,7 +108,8 @@ export function SortableList<T>(props: SortableListProps<T>): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  lifted: { opacity: 0 },
+  unseen: { opacity: 0 },
+  aside: { position: 'absolute', left: 0, right: 0 },
   floating: {
     position: 'absolute',
     top: 0,

@@ -5,7 +5,6 @@ import { Animated } from 'react-native';
 export interface Drag {
   from: number;
   to: number;
-  rowHeight: number;
 }
 
 export interface DragControls {
@@ -15,9 +14,12 @@ export interface DragControls {
 }
 
 interface Pointer extends Drag {
+  rowHeight: number;
   /** Where the row's top was in the list's window when it was lifted. */
   startTop: number;
   distance: number;
+  /** Where each row began before the drag reached it, so that rows of two heights cannot flicker. */
+  tops: number[];
 }
 
 const EDGE = 40;
@@ -25,10 +27,11 @@ const MAX_SCROLL_STEP = 36;
 const FRAME_MS = 16;
 
 /** The row under `offset`, sought from the last one found so that a long list costs no more. */
-function rowAt(list: LegendListState, offset: number, near: number): number {
-  let row = near;
-  while (row > 0 && offset < list.positionAtIndex(row)) row -= 1;
-  while (row < list.data.length - 1 && offset > list.positionAtIndex(row + 1)) row += 1;
+function rowAt(list: LegendListState, offset: number, { to, tops }: Pointer): number {
+  const topOf = (row: number): number => (tops[row] ??= list.positionAtIndex(row));
+  let row = to;
+  while (row > 0 && offset < topOf(row)) row -= 1;
+  while (row < list.data.length - 1 && offset > topOf(row + 1)) row += 1;
   return row;
 }
 
@@ -50,7 +53,7 @@ export function useDrag(
     const held = pointer.current;
     if (!state || !held) return;
     const rowTop = held.startTop + distance;
-    const to = rowAt(state, state.scroll - headerHeight + rowTop + held.rowHeight / 2, held.to);
+    const to = rowAt(state, state.scroll - headerHeight + rowTop + held.rowHeight / 2, held);
     pointer.current = { ...held, distance, to };
     top.setValue(rowTop);
     if (to !== held.to) setDrag(pointer.current);
@@ -74,7 +77,14 @@ export function useDrag(
     const state = list.current?.getState();
     if (!state || pointer.current) return;
     const startTop = headerHeight + state.positionAtIndex(from) - state.scroll;
-    pointer.current = { from, to: from, rowHeight: state.sizeAtIndex(from), startTop, distance: 0 };
+    pointer.current = {
+      from,
+      to: from,
+      rowHeight: state.sizeAtIndex(from),
+      startTop,
+      distance: 0,
+      tops: [],
+    };
     scroller.current = setInterval(scrollAtEdges, FRAME_MS);
     top.setValue(startTop);
     setDrag(pointer.current);
