@@ -1,7 +1,7 @@
 import type { Change } from '@/domain/changes';
 import { derivedId, transitionId } from '@/domain/ids';
 import { createLibrary } from '@/domain/library';
-import type { Entity, Records, Track, Transition } from '@/domain/records';
+import type { Entity, Playlist, Records, Track, Transition } from '@/domain/records';
 
 export const STAMP = { updatedAt: '2027-01-07T22:00:00.000Z', deviceId: 'test-device' };
 
@@ -26,5 +26,20 @@ export function libraryOf(records: { [E in Entity]?: readonly Records[E][] }) {
     Object.entries(records).flatMap(([entity, payloads]) =>
       payloads.map((payload) => ({ entity, op: 'upsert', payload }) as Change),
     ),
+  );
+}
+
+export function aPlaylist(name: string, tracks: readonly Track[] = []): Playlist {
+  return {
+    id: derivedId(`playlist:${name}`),
+    name,
+    trackIds: tracks.map(({ id }) => id),
+    ...STAMP,
+  };
+}
+
+export function numberedTracks(count: number): Track[] {
+  return Array.from({ length: count }, (_, at) =>
+    aTrack(`Track ${String(at + 1).padStart(4, '0')}`),
   );
 }

@@ -7,14 +7,14 @@ import { attempt, IconButton, MenuButton, PromptDialog, TopBar } from '@/compone
 import { findLive } from '@/domain/library';
 import { t } from '@/i18n';
 import { deleteRecords } from '@/services/deleting';
-import { addToPlaylist, renamePlaylist } from '@/services/playlists';
+import { addToPlaylist, createPlaylist, renamePlaylist } from '@/services/playlists';
 import { useFromLibrary, useNotebook } from '@/state/notebook';
 import type { PaneProps } from './PaneScreen';
 
 export function PlaylistPane({ id, onClose }: PaneProps): ReactNode {
   const notebook = useNotebook();
   const playlist = useFromLibrary((library) => findLive(library, 'playlist', id));
-  const [dialog, setDialog] = useState<'add' | 'rename' | 'export'>();
+  const [dialog, setDialog] = useState<'add' | 'rename' | 'duplicate' | 'export'>();
   const closeDialog = (): void => setDialog(undefined);
 
   if (!playlist) {
@@ -48,6 +48,11 @@ export function PlaylistPane({ id, onClose }: PaneProps): ReactNode {
               icon: 'create-outline',
               onPress: () => setDialog('rename'),
             },
+            {
+              label: t('common.duplicate'),
+              icon: 'copy-outline',
+              onPress: () => setDialog('duplicate'),
+            },
             { label: t('common.delete'), icon: 'trash-outline', danger: true, onPress: remove },
           ]}
         />
@@ -62,6 +67,15 @@ export function PlaylistPane({ id, onClose }: PaneProps): ReactNode {
         />
       )}
       {dialog === 'export' && <ExportDialog entity="playlist" id={id} onClose={closeDialog} />}
+      {dialog === 'duplicate' && (
+        <PromptDialog
+          title={t('playlist.duplicate')}
+          initialValue={t('playlist.copyName', { name })}
+          onSubmit={(text) => createPlaylist(notebook, text, trackIds)}
+          done={t('playlist.duplicated')}
+          onClose={closeDialog}
+        />
+      )}
       {dialog === 'rename' && (
         <PromptDialog
           title={t('playlist.rename')}
