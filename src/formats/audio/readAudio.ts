@@ -39,6 +39,8 @@ async function readFacts(file: ByteRanges): Promise<AudioFacts> {
   const contained = await readContainer(file, leading.end);
   if (contained) return { ...contained, tags: [...contained.tags, ...leading.tags] };
   const mp3 = await readMp3(file, leading.end);
+  // With nothing else of an MP3 about it, the file is text that has TAG near its end.
+  if (mp3.durationSeconds === undefined && leading.end === 0) return { tags: [] };
   return { ...mp3, tags: [...leading.tags, ...mp3.tags] };
 }
 

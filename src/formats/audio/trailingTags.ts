@@ -22,8 +22,7 @@ async function readId3v1(file: ByteRanges): Promise<TrailingTag> {
   const tag: Tag = new Map();
   const tail = await file.read(Math.max(0, file.size - TAIL_BYTES), TAIL_BYTES);
   const start = tail.length - ID3V1_BYTES;
-  // The NULs that pad its fields tell a tag from a text file with TAG in that place.
-  const isTag = start >= 0 && hasCode(tail, start, 'TAG') && tail.includes(0, start);
+  const isTag = start >= 0 && hasCode(tail, start, 'TAG');
   if (!isTag || hasCode(tail, start - 3, 'APETAGEX')) return { tag, start: file.size };
   for (const [name, at] of Object.entries(ID3V1_TEXTS)) {
     const text = tail.subarray(start + at, start + at + ID3V1_TEXT_BYTES);

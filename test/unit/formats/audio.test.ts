@@ -93,6 +93,12 @@ describe('choosing among values', () => {
   });
 });
 
+it('takes ID3v1 padded with spaces for a tag after audio, and for text in a table', async () => {
+  const ending = 'TAGLINE'.padEnd(128);
+  expect((await trackIn(join(mpegAudio(1), ending)))?.title).toBe('LINE');
+  expect((await trackIn(`Title\n${ending}`))?.title).toBe('TAGLINE');
+});
+
 describe('the length of an MP3', () => {
   it.each(['Xing', 'Info', 'VBRI'] as const)('is taken from a %s frame', async (kind) => {
     expect((await trackIn(join(summaryFrame(kind, 360), mpegAudio(1))))?.durationSeconds).toBe(360);
