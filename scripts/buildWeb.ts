@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 import { exitWith } from '../server/program';
-import { expoExport, ROOT } from './expoExport';
+import { ROOT } from './expoExport';
+import { releaseExport } from './releaseExport';
 
 export const WEB_FOLDER = path.join(ROOT, 'dist/web');
 
@@ -28,7 +29,7 @@ export async function addServiceWorker(folder: string): Promise<void> {
 }
 
 export async function buildWeb(): Promise<void> {
-  expoExport(ROOT, WEB_FOLDER, ['--platform', 'web']);
+  releaseExport(WEB_FOLDER, ['--platform', 'web']);
   await addServiceWorker(WEB_FOLDER);
 }
 
