@@ -42,7 +42,12 @@ export const savedSets = derived<readonly DjSet[]>(['set'], (library) =>
   ),
 );
 
-function originOf(library: Library, from: TrackRef, to: TrackRef, step: LooseStep) {
+function originOf(
+  library: Library,
+  from: TrackRef,
+  to: TrackRef,
+  step: LooseStep,
+): SetStep['origin'] {
   // A deleted track hides its matches, so the label beside it stays as it was saved.
   if (from.state !== 'live' || to.state !== 'live') return step.origin ?? 'auto';
   return findMatch(library, from.track.id, to.track.id) ? 'manual' : 'auto';

@@ -13,12 +13,13 @@ import {
   Split,
   Text,
 } from '@/components/ui';
+import { findLive } from '@/domain/library';
 import { t } from '@/i18n';
 import { SET_DRAFT } from '@/services/setDraft';
-import { useSlot } from '@/state/notebook';
+import { useFromLibrary, useSlot } from '@/state/notebook';
 import { useIsWide } from '@/theme';
 import { BriefForm } from './BriefForm';
-import { DraftHeader } from './DraftHeader';
+import { DraftBar } from './DraftBar';
 import { DraftSteps } from './DraftSteps';
 import { useBrief } from './useBrief';
 import { useGenerator } from './useGenerator';
@@ -59,6 +60,9 @@ function Planning({ progress, onCancel }: { progress: number; onCancel(): void }
 export function BuildScreen(): ReactNode {
   const wide = useIsWide();
   const draft = useSlot(SET_DRAFT);
+  const original = useFromLibrary(
+    (library) => draft?.source && findLive(library, 'set', draft.source.id),
+  );
   const inputs = useBrief(draft);
   const generator = useGenerator(draft);
   const { brief, start, startRequested, requestStart } = inputs;
@@ -76,11 +80,12 @@ export function BuildScreen(): ReactNode {
   const form = <BriefForm header={header} inputs={inputs} onGenerate={generate} />;
   const set = draft ? (
     <>
-      <DraftHeader
+      <DraftBar
+        original={original}
         draft={draft}
         onAdjust={wide || !start ? undefined : () => requestStart(start.id)}
       />
-      <DraftSteps draft={draft} inputs={inputs} generator={generator} />
+      <DraftSteps draft={draft} name={original?.name} inputs={inputs} generator={generator} />
     </>
   ) : (
     <EmptyState

@@ -4,7 +4,7 @@ import { RehearseButton } from '@/components/sets/RehearseButton';
 import type { StepTools } from '@/components/sets/StepActions';
 import { StepList } from '@/components/sets/StepList';
 import { describeSet } from '@/components/sets/describeSet';
-import { attempt, Button, Column, Row, Text } from '@/components/ui';
+import { attempt, Button, Column, Heading, Row } from '@/components/ui';
 import { targetEnergy } from '@/domain/planner/energyShapes';
 import { canRegenerateFrom, lastGeneration, type SetDraft } from '@/domain/setDraft';
 import { placeSteps, summarizeSet } from '@/domain/sets';
@@ -18,11 +18,13 @@ import type { Generator } from './useGenerator';
 
 interface DraftStepsProps {
   draft: SetDraft;
+  /** Of the saved set that is being edited. */
+  name: string | undefined;
   inputs: BriefInputs;
   generator: Generator;
 }
 
-export function DraftSteps({ draft, inputs, generator }: DraftStepsProps): ReactNode {
+export function DraftSteps({ draft, name, inputs, generator }: DraftStepsProps): ReactNode {
   const { brief, change } = inputs;
   const { generate, anotherTake } = generator;
   const library = useLibrary();
@@ -68,9 +70,11 @@ export function DraftSteps({ draft, inputs, generator }: DraftStepsProps): React
       header={
         <>
           <Column gap="md">
-            <Text color="secondary" role="status" testID="set-summary">
-              {describeSet(summarizeSet(steps))}
-            </Text>
+            <Heading
+              eyebrow={name ? t('build.editing') : undefined}
+              title={name ?? t('build.newSet')}
+              subtitle={describeSet(summarizeSet(steps))}
+            />
             <OutcomeNotices draft={draft} />
             <Row wrap gap="sm">
               {last && brief.mode === 'lookAhead' && (

@@ -17,6 +17,7 @@ interface StepRowProps {
   handle?: ReactNode;
 }
 
+const BODY_HEIGHT = size.target + space.sm;
 export const STEP_ROW_HEIGHT = 86;
 
 function lineOf(arrival: Arrival | undefined): SpineLine | undefined {
@@ -38,31 +39,33 @@ export function StepRow({ placed, departure, onPress, handle }: StepRowProps): R
           </Column>
         </Spine>
       )}
-      <Spine above={lineOf(arrival)} below={lineOf(departure)} dot={greyed ? 'faint' : 'accent'}>
+      <Spine
+        above={lineOf(arrival)}
+        below={lineOf(departure)}
+        dot={greyed ? 'faint' : 'accent'}
+        dotAt={BODY_HEIGHT / 2}
+      >
         <Row>
           <Body style={styles.body} {...(onPress && { onPress })}>
-            <TrackName track={track} greyed={greyed}>
-              {!!step.note && (
-                <Text color={greyed ? 'faint' : 'text'} style={styles.remark}>
-                  {step.note}
-                </Text>
-              )}
-              {step.locked && (
-                <Row gap="xs" style={styles.remark}>
-                  <Icon name="lock-closed" size={12} color="accent" />
-                  <Text variant="tag" color="accent">
-                    {t('set.step.locked')}
+            <Row gap="sm">
+              <TrackName track={track} greyed={greyed} />
+              {!greyed && (
+                <>
+                  <Text variant="row" color={track.bpm === undefined ? 'faint' : 'text'}>
+                    {formatBpm(track.bpm)}
                   </Text>
-                </Row>
+                  <KeyBadge camelotKey={track.camelotKey} />
+                </>
               )}
-            </TrackName>
-            {!greyed && (
-              <>
-                <Text variant="row" color={track.bpm === undefined ? 'faint' : 'text'}>
-                  {formatBpm(track.bpm)}
+            </Row>
+            {!!step.note && <Text color={greyed ? 'faint' : 'text'}>{step.note}</Text>}
+            {step.locked && (
+              <Row gap="xs">
+                <Icon name="lock-closed" size={12} color="accent" />
+                <Text variant="tag" color="accent">
+                  {t('set.step.locked')}
                 </Text>
-                <KeyBadge camelotKey={track.camelotKey} />
-              </>
+              </Row>
             )}
           </Body>
           {greyed && <RestoreTrack trackRef={trackRef} />}
@@ -78,14 +81,12 @@ const styles = StyleSheet.create({
   withHandle: { paddingLeft: space.lg, paddingRight: space.xs },
   body: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    minHeight: size.target + space.sm,
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: BODY_HEIGHT,
     marginLeft: -space.sm,
     paddingLeft: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },
-  remark: { marginTop: space.xs },
 });

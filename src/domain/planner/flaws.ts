@@ -1,4 +1,4 @@
-/** What is wrong with a set, gravest first. One set is better if it has less of the first that differs. */
+/** What is wrong with a set, gravest first: the first that differs decides between two sets. */
 export interface Flaws {
   /** Steps into a locked or closing track that are neither proven nor within the tolerance. */
   jumps: number;

@@ -31,9 +31,9 @@ export function followersOf(search: Search, sketch: Sketch): Followers {
   const canAvoidClash =
     nodes.size > 0 || fitting.some((node) => canBridge(node) && node.track.camelotKey);
 
-  function shortlist(from: readonly TrackNode[], count: number, wish: Wish = () => true): void {
+  function shortlist(among: readonly TrackNode[], count: number, wish: Wish = () => true): void {
     let left = count;
-    for (const node of from) {
+    for (const node of among) {
       if (!canBridge(node) || !wish(node)) continue;
       nodes.add(node);
       if (--left === 0) return;
@@ -62,6 +62,7 @@ export function followersOf(search: Search, sketch: Sketch): Followers {
   if (waypoint) {
     const places = placesBeforePin(request.length, sketch, sketch.waypoints);
     const risk = waypoint.approach(from, places + 1);
+    // The best way may be too short for the places left, so a detour of two bridges will do.
     const onCourse: Wish = (node) =>
       bridgeRisk(from, node) + waypoint.approach(node, places) <= Math.max(risk, 2 * RISK.bridge);
     if (risk < Infinity) shortlist(risk < RISK.clash ? fitting : bridges, SHORTLIST, onCourse);

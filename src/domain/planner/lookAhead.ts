@@ -13,7 +13,7 @@ import { firstSketch, nodesOf, type Sketch } from './sketch';
 const SKETCH_BUDGET = 1600;
 const SKETCHES_PER_LAST_TRACK = 2;
 
-/** The most promising sketches, spread over different last tracks so that they do not all fail alike. */
+/** The most promising sketches, spread over many last tracks so that they do not fail alike. */
 function narrow(branches: Branch[], width: number): Sketch[] {
   const kept: Sketch[] = [];
   const spare: Sketch[] = [];
@@ -46,7 +46,7 @@ function finalFlaws(request: PlanRequest, sketch: Sketch): Flaws {
   };
 }
 
-/** A beam search: grows many sets side by side, a track at a time, and drops the least promising. */
+/** A beam search: grows many sets a track at a time, and drops the least promising. */
 export async function planLookingAhead(
   library: Library,
   request: PlanRequest,

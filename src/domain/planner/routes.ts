@@ -58,7 +58,12 @@ function compareTurns(a: Turn, b: Turn): number {
   );
 }
 
-function bestTurn(journey: Journey, from: TrackNode, steps: number, avoid: readonly TrackNode[]) {
+function bestTurn(
+  journey: Journey,
+  from: TrackNode,
+  steps: number,
+  avoid: readonly TrackNode[],
+): TrackNode | undefined {
   const { graph, available, approach, played } = journey;
   let best: Turn | undefined;
 
@@ -79,7 +84,11 @@ function bestTurn(journey: Journey, from: TrackNode, steps: number, avoid: reado
 }
 
 /** The least risky route of at most `steps` that opens with none of `takenOpenings`. */
-function walk(journey: Journey, steps: number, takenOpenings: readonly TrackNode[]) {
+function walk(
+  journey: Journey,
+  steps: number,
+  takenOpenings: readonly TrackNode[],
+): TrackNode[] | undefined {
   const route = [journey.from];
   for (let at = journey.from; at !== journey.to;) {
     const avoid = at === journey.from ? takenOpenings : route;

@@ -12,7 +12,7 @@ export function filledBy(tracks: readonly TrackFacts[]): Filled {
   return { count: tracks.length, seconds: totalSeconds(tracks) };
 }
 
-/** The places still open, beside those kept for `pins`. For a length in minutes it is an estimate. */
+/** The places still open, beside those kept for `pins`. In minutes it is an estimate. */
 export function openPlaces(length: SetLength, filled: Filled, pins: readonly Pin[] = []): number {
   const taken = filled.count + pins.length;
   if (length.unit === 'tracks') return Math.max(0, length.amount - taken);

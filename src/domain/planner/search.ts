@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import type { Library } from '../library';
 import { playedPairs, type PlayedPairs } from '../plays';
 import { playingSeconds, SET_LENGTH_RANGE } from '../sets';
@@ -35,17 +36,27 @@ export interface Search extends Terrain {
 const LONGEST_BRIDGE_SECONDS = 20 * 60;
 const TRACKS_PER_PAUSE = 2000;
 
-async function rankBridges({ graph, available }: Terrain, pace: Pace) {
+async function rankBridges(
+  { graph, available }: Terrain,
+  pace: Pace,
+): Promise<Pick<Search, 'bridges' | 'longestChain'>> {
   const byChain: TrackNode[][] = [];
   for (const node of graph.nodes) {
     if (node.index % TRACKS_PER_PAUSE === 0) await pace(0);
     if (!available[node.index] || playingSeconds(node.track) > LONGEST_BRIDGE_SECONDS) continue;
     (byChain[chainLength(node, available, SET_LENGTH_RANGE.max)] ??= []).push(node);
   }
-  return {
-    longestChain: Math.max(0, byChain.length - 1),
-    bridges: byChain.reverse().flatMap((nodes) => nodes.sort(compareIds)),
-  };
+
+  // Ties are ordered by id, a first character at a time: one big sort would stall the screen.
+  const sorted: TrackNode[][] = [];
+  for (const nodes of Object.values(byChain).reverse()) {
+    const batches = Array.from(groupBy(nodes, ({ track }) => track.id.charCodeAt(0)));
+    for (const [, batch] of batches.sort(([a], [b]) => a - b)) {
+      await pace(0);
+      sorted.push(batch.sort(compareIds));
+    }
+  }
+  return { bridges: sorted.flat(), longestChain: Math.max(0, byChain.length - 1) };
 }
 
 export async function prepareSearch(

@@ -9,7 +9,7 @@ import { openingOf, pinsOf, type Pace, type PlanRequest } from './request';
 import { filledBy, placesBeforePin, progressOf } from './schedule';
 
 /** An auto step must score above this. */
-export const AUTO_SCORE_FLOOR = 2;
+const AUTO_SCORE_FLOOR = 2;
 
 type TracksByKey = ReadonlyMap<Track['camelotKey'], readonly Track[]>;
 

@@ -1,31 +1,22 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import {
-  attempt,
-  Button,
-  Header,
-  IconButton,
-  MenuButton,
-  PromptDialog,
-  Row,
-} from '@/components/ui';
-import { findLive } from '@/domain/library';
+import { attempt, Button, MenuButton, Pill, PromptDialog, Row } from '@/components/ui';
+import type { DjSet } from '@/domain/records';
 import { isEditOf, type SetDraft } from '@/domain/setDraft';
 import { t } from '@/i18n';
 import { discardDraft, saveDraft } from '@/services/setDraft';
-import { useFromLibrary, useNotebook } from '@/state/notebook';
+import { useNotebook } from '@/state/notebook';
 
-interface DraftHeaderProps {
+interface DraftBarProps {
   draft: SetDraft;
+  /** The saved set that the draft was opened from. */
+  original: DjSet | undefined;
   /** Shows the inputs, where they are not already beside the set. */
   onAdjust?(): void;
 }
 
-export function DraftHeader({ draft, onAdjust }: DraftHeaderProps): ReactNode {
+export function DraftBar({ draft, original, onAdjust }: DraftBarProps): ReactNode {
   const notebook = useNotebook();
-  const original = useFromLibrary(
-    (library) => draft.source && findLive(library, 'set', draft.source.id),
-  );
   const [saving, setSaving] = useState<{ asNew: boolean }>();
   const replaced = saving?.asNew ? undefined : original;
   const title = original?.name ?? t('build.newSet');
@@ -36,11 +27,11 @@ export function DraftHeader({ draft, onAdjust }: DraftHeaderProps): ReactNode {
   }
 
   return (
-    <Header eyebrow={original ? t('build.editing') : t('build.unsaved')} title={title}>
-      <Row gap="xs">
-        {onAdjust && (
-          <IconButton icon="options-outline" label={t('build.adjust')} onPress={onAdjust} />
-        )}
+    <>
+      <Row gap="xs" padX="lg" padY="sm">
+        <Row fill>
+          {onAdjust && <Pill icon="options-outline" label={t('build.adjust')} onPress={onAdjust} />}
+        </Row>
         <MenuButton
           title={title}
           items={[
@@ -69,6 +60,6 @@ export function DraftHeader({ draft, onAdjust }: DraftHeaderProps): ReactNode {
           onClose={() => setSaving(undefined)}
         />
       )}
-    </Header>
+    </>
   );
 }
