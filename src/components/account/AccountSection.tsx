@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { t } from '@/i18n';
+import { joinFacts } from '@/i18n/format';
 import { useAccount } from '@/state/account';
 import { useLastSync } from '../sync/useLastSync';
 import { useSyncSummary } from '../sync/useSyncSummary';
@@ -23,8 +24,7 @@ function SignedIn({ email }: { email: string }): ReactNode {
           icon={icon}
           iconColor={color}
           title={t('sync.status')}
-          subtitle={lastSync}
-          value={label}
+          subtitle={joinFacts(label, lastSync)}
           onPress={() => router.push('/settings/sync')}
         />
         <ListRow

@@ -7,7 +7,7 @@ import { SignInSteps } from './SignInSteps';
 export function SignIn(): ReactNode {
   const again = useMustSignIn();
   return (
-    <Screen title={t('account.signIn')}>
+    <Screen narrow title={t('account.signIn')}>
       <TopBar modal title={t('account.signIn')} onBack={() => goBack()} />
       <Scroll form>
         <SignInSteps

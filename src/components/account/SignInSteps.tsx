@@ -3,7 +3,7 @@ import { CODE_LENGTH } from '@/domain/api';
 import { t } from '@/i18n';
 import { useAccount, useAccounts } from '@/state/account';
 import { useMustSignIn } from '@/state/sync';
-import { Column, Pill, showToast } from '../ui';
+import { Column, Pill } from '../ui';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 import { FirstSync } from './FirstSync';
@@ -36,11 +36,6 @@ export function SignInSteps({
   const statusOf = (step: number): 'done' | 'active' | 'waiting' =>
     step < active ? 'done' : step === active ? 'active' : 'waiting';
 
-  async function signIn(code: string): Promise<void> {
-    await accounts.signIn(email, code);
-    showToast({ message: t('account.signedInAs', { email }) });
-  }
-
   return (
     <Column gap="xl">
       {!keyboardShown && intro}
@@ -65,7 +60,11 @@ export function SignInSteps({
           title={t(active === 3 ? 'account.code.done' : 'account.code.step')}
           detail={active === 1 ? t('account.code.waiting', { count: CODE_LENGTH }) : undefined}
         >
-          <CodeForm email={email} submitLabel={t('account.signIn')} onSubmit={signIn}>
+          <CodeForm
+            email={email}
+            submitLabel={t('account.signIn')}
+            onSubmit={(code) => accounts.signIn(email, code)}
+          >
             {!account && (
               <Pill label={t('account.email.change')} onPress={() => setCodeSent(false)} />
             )}

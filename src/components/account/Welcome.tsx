@@ -9,24 +9,26 @@ import { Button, Card, Column, Row, Screen, Scroll, Text, useAction } from '../u
 import { SignInSteps } from './SignInSteps';
 import { WelcomeArt } from './WelcomeArt';
 
-/** On a shorter screen the picture would push "Continue offline" out of view. */
-const HEIGHT_FOR_ART = 720;
+/** On a shorter screen these would push "Continue offline" out of view. */
+const HEIGHT_FOR = { art: 720, lead: 620 };
 
 function Pitch({ wide }: { wide: boolean }): ReactNode {
-  const roomy = useWindowDimensions().height >= HEIGHT_FOR_ART || wide;
+  const { height } = useWindowDimensions();
   return (
     <Column gap={wide ? 'xl' : 'md'}>
       <Text variant="label" color="accent" style={styles.wordmark}>
         {t('common.appName')}
       </Text>
-      {roomy && <WelcomeArt />}
+      {(wide || height >= HEIGHT_FOR.art) && <WelcomeArt />}
       <Column gap="sm">
         <Text variant={wide ? 'ghost' : 'hero'} role="heading">
           {t('account.welcome.headline')}
         </Text>
-        <Text variant="large" color="secondary">
-          {t('account.welcome.lead')}
-        </Text>
+        {(wide || height >= HEIGHT_FOR.lead) && (
+          <Text variant="large" color="secondary">
+            {t('account.welcome.lead')}
+          </Text>
+        )}
       </Column>
     </Column>
   );

@@ -14,7 +14,7 @@ export function SyncScreen(): ReactNode {
   const account = useAccount();
   const unreadable = useSlot(UNREADABLE) ?? 0;
   return (
-    <Screen title={t('sync.status')}>
+    <Screen narrow title={t('sync.status')}>
       <TopBar onBack={() => goBack('/settings')} />
       <Scroll form>
         <Heading title={t('sync.status')} subtitle={account?.email} />

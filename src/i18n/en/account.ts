@@ -3,13 +3,12 @@ export const account = {
   signIn: 'Sign in',
   signInAgain: 'Sign in again',
   signInHint: 'Keep your notebook on phone, tablet and web.',
-  signedInAs: 'Signed in as {{email}}',
   welcome: {
     title: 'Welcome',
     headline: 'Always know what mixes next.',
-    lead: 'Note the transitions that work, and find them in the booth. No signal needed.',
+    lead: 'Note the transitions that work, and find them in the booth. No\u00a0signal\u00a0needed.',
     continueOffline: 'Continue offline',
-    offlineHint: 'Sign in later, and your notebook comes along.',
+    offlineHint: 'You can sign in later and keep it all.',
     openLibrary: 'Open Library',
   },
   signInLead: 'One account for phone, tablet and web. What is on this device comes along.',
@@ -37,7 +36,7 @@ export const account = {
   },
   firstSync: {
     step: 'Sync your notebook',
-    waiting: 'The same library on phone, tablet and web.',
+    waiting: 'On phone, tablet and web.',
     starting: 'Connecting…',
     carriesOn: 'No need to wait: sync carries on while you use the app.',
   },
@@ -53,7 +52,8 @@ export const account = {
     mail: 'The code could not be mailed. Check the address, or try again later.',
     signedOut: 'This device was signed out. Sign in again first.',
     server: 'The server has a problem. Try again in a moment.',
-    storage: 'This device could not store the account. Free some space, then ask for a new code.',
+    storage:
+      'No room for this account. Free some space, or let an account with unsent work here sync and sign out.',
   },
   oldCopy: {
     offer:
