@@ -105,3 +105,26 @@ test('deleting the account takes a fresh code, and leaves nothing', async ({ app
   await expect(syncBadge(app)).toContainText('Synced');
   await expect(app.text(/^No tracks yet/)).toBeVisible();
 });
+
+test('a browser with no room for a fourth account still serves the three it keeps', async ({
+  app,
+  server,
+  consoleGuard,
+}) => {
+  consoleGuard.allow(/cannot create file/);
+  await app.page.route('/sync/push', (route) => route.abort());
+  await app.page.goto('/');
+  for (const email of [DJ, 'second@example.com', 'third@example.com']) {
+    await enterCode(app, server, email);
+    await app.seed({ records });
+    await button(app, 'Sign out').click();
+    await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  }
+  await enterCode(app, server, 'fourth@example.com');
+  await expect(app.page.getByRole('alert')).toContainText('No room for this account');
+
+  await button(app, 'Change address').click();
+  await enterCode(app, server);
+  await button(app, 'Open Library').click();
+  await expect(app.text('Amber Static')).toBeVisible();
+});

@@ -92,28 +92,39 @@ export function createAccounts(device: Device): Accounts {
 
   async function switchTo({ user, token, serverTime }: SignInReply): Promise<void> {
     const { workspace } = opened();
-    const before = registry.entries;
+    const { current, kept } = registry.entries;
     const clockOffset = Date.parse(serverTime) - device.clock();
     await device.tokens.save(user.id, token);
-    if (user.id === before.current?.id) {
+    if (user.id === current?.id) {
       workspace.disconnect();
       return enter(workspace.notebook);
     }
 
-    const notebook = await openCopy(device, user.id);
-    const kept = before.kept.filter(({ id }) => id !== user.id).concat(before.current ?? []);
+    // A new file counts as a leftover until it is in use: a browser has room for very few.
+    await removeLeftovers();
+    const others = kept.filter(({ id }) => id !== user.id);
+    const discarded = others.length === kept.length ? [user.id] : [];
+    await registry.update({ discarded });
+
+    let notebook: Notebook | undefined;
     try {
       await leave(workspace);
+      notebook = await openCopy(device, user.id);
       await notebook.write((edit) => edit.set(CLOCK_OFFSET, clockOffset));
-      await registry.update({ current: user, claimed: !before.current, kept });
-      if (before.current) await device.tokens.remove(before.current.id);
+      await registry.update({
+        current: user,
+        claimed: !current,
+        kept: others.concat(current ?? []),
+        discarded: [],
+      });
+      if (current) await device.tokens.remove(current.id);
       else await moveAnonymous(workspace.notebook, notebook);
     } catch (error) {
       // Nothing has moved, as on a full disk: go on as before the sign-in.
       await Promise.allSettled([
-        notebook.close(),
+        notebook?.close(),
         device.tokens.remove(user.id),
-        registry.update({ ...before, current: before.current }),
+        registry.update({ current, claimed: false, kept, discarded }),
       ]);
       await load();
       throw error;
