@@ -1,7 +1,8 @@
 import { groupBy } from '../groupBy';
 import { derived, type Library } from '../library';
 import { playTimes } from '../plays';
-import { sessionLengthMs, sessionLogs, type SessionLog } from '../sessions';
+import { entryLengthMs, sessionLengthMs, sessionLogs, type SessionLog } from '../sessions';
+import { HOUR_MS } from '../time';
 import { rankTracks, type CountedTrack } from './rankings';
 
 /** A month of the device's calendar. A night belongs to the month in which it began. */
@@ -12,6 +13,16 @@ export interface PlayedMonth {
   nights: readonly SessionLog[];
   /** Nights imported without times add nothing. */
   ms: number;
+}
+
+const LONGEST_PLAY_MS = 2 * HOUR_MS;
+
+/** A program that is left open keeps one history for days, so long silences do not count. */
+function playedMs(log: SessionLog): number {
+  return log.entries
+    .map((_, position) => entryLengthMs(log, position) ?? 0)
+    .filter((ms) => ms > LONGEST_PLAY_MS)
+    .reduce((left, silence) => left - silence, sessionLengthMs(log) ?? 0);
 }
 
 function monthId(date: Date): string {
@@ -25,7 +36,7 @@ const nightsByMonth = derived(['session', 'sessionEntry'], (library) =>
 function monthAt(library: Library, year: number, monthIndex: number): PlayedMonth {
   const start = new Date(year, monthIndex);
   const nights = nightsByMonth(library).get(monthId(start)) ?? [];
-  const ms = nights.reduce((total, log) => total + (sessionLengthMs(log) ?? 0), 0);
+  const ms = nights.reduce((total, log) => total + playedMs(log), 0);
   return { id: monthId(start), start, nights, ms };
 }
 

@@ -54,6 +54,12 @@ it('gives a night’s hours and tracks to the month in which it began', () => {
   ]);
 });
 
+it('leaves out the days for which a session was left open', () => {
+  const endedAt = '2026-05-07T00:00:00.000Z';
+  const nights = nightsOf(['2026-05-01T22:00', [kiln, ferry, juniper, kiln], { endedAt }]);
+  expect(findMonth(libraryOf(nights), '2026-05')?.ms).toBe(HOUR_MS);
+});
+
 it('pages through the months, passing over years off', () => {
   expect(monthPages(library, 4).map((page) => page.map(({ id }) => id))).toEqual([
     ['2026-09', '2026-10', '2026-11', '2026-12'],
