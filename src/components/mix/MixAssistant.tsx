@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { TrackRow } from '@/components/music';
 import { Column, Divider, Header, Pill, Row, SearchField } from '@/components/ui';
 import { playTimes } from '@/domain/plays';
@@ -8,6 +8,7 @@ import { GUIDES } from '@/services/sessions';
 import { useLibrary, useSlot } from '@/state/notebook';
 import { useNowPlaying, useOpenSession, type NowPlaying } from '@/state/nowPlaying';
 import { useTolerance } from '@/state/preferences';
+import { useFontScale } from '@/theme';
 import { GetMeTo } from './GetMeTo';
 import { openLiveSession } from './navigation';
 import { NowPlayingHeader } from './NowPlayingHeader';
@@ -17,6 +18,9 @@ import { SuggestionList } from './SuggestionList';
 import { TapShield } from './TapShield';
 import { TracksToPlay } from './TracksToPlay';
 import { usePlay } from './usePlay';
+
+// In a window lower than this, the top scrolls away with the list, which would have no room.
+const ROOM_TO_PIN = 640;
 
 function Top({ playing, searching }: { playing?: NowPlaying; searching: boolean }): ReactNode {
   if (!playing) {
@@ -46,6 +50,7 @@ export function MixAssistant(): ReactNode {
   const play = usePlay();
   const [text, setText] = useState('');
   const searching = text.trim() !== '';
+  const pinned = useWindowDimensions().height / useFontScale() >= ROOM_TO_PIN;
   const played = playTimes(library, log);
   const moment = playing && { library, playing: playing.track, played, tolerance };
 
@@ -55,13 +60,24 @@ export function MixAssistant(): ReactNode {
     Keyboard.dismiss();
   }
 
-  return (
-    <Column fill>
+  const top = (
+    <>
       <Top playing={playing} searching={searching} />
       {!searching && guides?.map((guide) => <PinnedGuide key={guide.source.kind} guide={guide} />)}
       {!searching && log && <SessionOffer log={log} />}
-      {moment && !searching ? (
-        <SuggestionList moment={moment} canSave={playing.state === 'live'} />
+    </>
+  );
+  const suggesting = moment && !searching;
+
+  return (
+    <Column fill>
+      {(pinned || !suggesting) && top}
+      {suggesting ? (
+        <SuggestionList
+          moment={moment}
+          canSave={playing.state === 'live'}
+          header={pinned ? undefined : top}
+        />
       ) : (
         <TracksToPlay text={text} moment={moment} onPlay={playFound} />
       )}

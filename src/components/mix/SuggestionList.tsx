@@ -1,31 +1,32 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { Column, Divider, List, SectionLabel, Text, useOpenTrack } from '@/components/ui';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Button, Column, Divider, List, SectionLabel, Text, useOpenTrack } from '@/components/ui';
 import { suggestions, type Moment } from '@/domain/suggestions';
 import { useDiscoveryChoice } from '@/state/discoveryChoice';
 import { DiscoveryChips } from './DiscoveryChips';
 import { suggestionItems, type SuggestionItem } from './suggestionItems';
-import { SUGGESTION_HEIGHT, SuggestionRow } from './SuggestionRow';
+import { SuggestionRow } from './SuggestionRow';
 import { usePlay } from './usePlay';
 import { useSaveMatch } from './useSaveMatch';
 
-const PAGE = 30;
+const AT_FIRST = { limit: 20, unfolded: false };
 
 interface SuggestionListProps {
   moment: Moment;
   /** The playing track is live, so matches can be saved from it. */
   canSave: boolean;
+  header: ReactElement | undefined;
 }
 
-export function SuggestionList({ moment, canSave }: SuggestionListProps): ReactNode {
+export function SuggestionList({ moment, canSave, header }: SuggestionListProps): ReactNode {
   const list = useRef<LegendListRef>(null);
   const play = usePlay();
   const saveMatch = useSaveMatch();
   const openTrack = useOpenTrack();
   const { anyKey = false, playlistId } = useDiscoveryChoice();
   const playingId = moment.playing.id;
-  const [scrolled, setScrolled] = useState({ playingId, limit: PAGE });
-  const limit = scrolled.playingId === playingId ? scrolled.limit : PAGE;
+  const [shown, setShown] = useState({ playingId, ...AT_FIRST });
+  const { limit, unfolded } = shown.playingId === playingId ? shown : AT_FIRST;
   const found = suggestions(moment, { anyKey, playlistId, limit });
 
   useLayoutEffect(() => {
@@ -39,6 +40,14 @@ export function SuggestionList({ moment, canSave }: SuggestionListProps): ReactN
         return <SectionLabel title={item.title} aside={item.aside} />;
       case 'chips':
         return <DiscoveryChips />;
+      case 'more':
+        return (
+          <Button
+            variant="plain"
+            label={t('mix.showAll', { count: item.count })}
+            onPress={() => setShown({ playingId, limit, unfolded: true })}
+          />
+        );
       case 'remark':
         return (
           <Column padX="lg" padY="sm">
@@ -64,13 +73,14 @@ export function SuggestionList({ moment, canSave }: SuggestionListProps): ReactN
   return (
     <List
       ref={list}
-      data={suggestionItems(moment, found, anyKey)}
-      keyExtractor={({ kind }, index) => kind + index}
-      getItemType={({ kind }) => kind}
-      estimatedItemSize={SUGGESTION_HEIGHT}
+      data={suggestionItems(moment, found, { anyKey, unfolded })}
+      // By place, so that a Play redraws the rows in view and mounts few.
+      keyExtractor={(_, index) => String(index)}
+      ListHeaderComponent={header}
+      estimatedItemSize={72}
       renderItem={renderItem}
       onEndReached={() => {
-        if (found.discovered.length === limit) setScrolled({ playingId, limit: 2 * limit });
+        if (found.discovered.length === limit) setShown({ playingId, limit: 2 * limit, unfolded });
       }}
     />
   );

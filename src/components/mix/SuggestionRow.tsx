@@ -10,8 +10,6 @@ import { space } from '@/theme';
 import { PlayButton } from './PlayButton';
 import { SaveMatchButton } from './SaveMatchButton';
 
-export const SUGGESTION_HEIGHT = 100;
-
 interface SuggestionRowProps {
   suggestion: Suggestion;
   testID: string;

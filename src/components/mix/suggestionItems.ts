@@ -5,7 +5,11 @@ export type SuggestionItem =
   | { kind: 'label'; title: string; aside: string | number }
   | { kind: 'remark'; text: string }
   | { kind: 'chips' }
+  | { kind: 'more'; count: number }
   | { kind: 'row'; testID: string; suggestion: Suggestion };
+
+// Years of history must not push Discovered out of reach.
+const PLAYED_AFTER_AT_FIRST = 3;
 
 function rows(list: Suggestion[], testID: string, whenEmpty?: () => string): SuggestionItem[] {
   if (list.length === 0 && whenEmpty) return [{ kind: 'remark', text: whenEmpty() }];
@@ -21,8 +25,9 @@ function whyNothingFits({ playing }: Moment, anyKey: boolean): string {
 export function suggestionItems(
   moment: Moment,
   { matches, playedAfter, discovered }: Suggestions,
-  anyKey: boolean,
+  { anyKey, unfolded }: { anyKey: boolean; unfolded: boolean },
 ): SuggestionItem[] {
+  const folded = !unfolded && playedAfter.length > PLAYED_AFTER_AT_FIRST + 1;
   const label = (title: string, aside: string | number): SuggestionItem => ({
     kind: 'label',
     title,
@@ -32,7 +37,8 @@ export function suggestionItems(
     label(t('mix.matches.title'), matches.length),
     ...rows(matches, 'match', () => t('mix.matches.none')),
     ...(playedAfter.length > 0 ? [label(t('mix.playedAfter'), playedAfter.length)] : []),
-    ...rows(playedAfter, 'played-after'),
+    ...rows(folded ? playedAfter.slice(0, PLAYED_AFTER_AT_FIRST) : playedAfter, 'played-after'),
+    ...(folded ? [{ kind: 'more', count: playedAfter.length } as const] : []),
     label(t('mix.discovered.title'), t('mix.discovered.within', { tolerance: moment.tolerance })),
     { kind: 'chips' },
     ...rows(discovered, 'discovered', () => whyNothingFits(moment, anyKey)),

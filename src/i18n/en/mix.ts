@@ -16,6 +16,7 @@ export const mix = {
     none: 'No matches for this track yet. Save one below, or play something and tap “That worked”.',
   },
   playedAfter: 'Played after this',
+  showAll: 'Show all {{count, number}}',
   discovered: {
     title: 'Discovered',
     within: 'within {{tolerance, number}}%',
