@@ -64,7 +64,8 @@ export function endSession(notebook: Notebook): Promise<Undo | undefined> {
     edit.update('session', id, { status: 'ended', endedAt });
     edit.set(GUIDES, undefined);
     return () =>
-      notebook.write((undo) => {
+      writeToSession(notebook, (undo, another) => {
+        if (another) return;
         undo.update('session', id, { status: 'open', endedAt: undefined });
         undo.set(GUIDES, guides);
       });

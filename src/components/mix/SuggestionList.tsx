@@ -2,6 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Button, Column, Divider, List, SectionLabel, Text, useOpenTrack } from '@/components/ui';
 import { suggestions, type Moment } from '@/domain/suggestions';
+import { t } from '@/i18n';
 import { useDiscoveryChoice } from '@/state/discoveryChoice';
 import { DiscoveryChips } from './DiscoveryChips';
 import { suggestionItems, type SuggestionItem } from './suggestionItems';
