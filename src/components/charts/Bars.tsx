@@ -71,5 +71,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.badge,
   },
   // A column has no room to grow into, so this text keeps its size, as on the wheel.
-  text: { fontSize: 12, lineHeight: TEXT_HEIGHT, letterSpacing: -0.3, textAlign: 'center' },
+  text: {
+    fontSize: 12,
+    lineHeight: TEXT_HEIGHT,
+    letterSpacing: -0.3,
+    marginHorizontal: -space.xs,
+    textAlign: 'center',
+  },
 });

@@ -23,6 +23,7 @@ export function RankedListScreen(props: RankedListScreenProps): ReactNode {
       <List
         data={items}
         keyExtractor={rankedKey}
+        estimatedItemSize={height}
         getFixedItemSize={() => height}
         renderItem={({ item }) => <RankedRow item={item} unit={unit} />}
         ListHeaderComponent={

@@ -48,7 +48,7 @@ export const insights = {
     hours: 'Hours played',
     nights: 'Nights played',
     axes: 'by month',
-    total: { hours: 'hours in all', nights: 'in all' },
+    total: { hours: 'total hours', nights: 'total nights' },
     busiest: 'busiest month',
     earlier: 'Earlier months',
     later: 'Later months',
