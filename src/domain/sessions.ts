@@ -16,6 +16,7 @@ interface EntryIndex {
 }
 
 const IDLE_LIMIT_MS = 8 * HOUR_MS;
+const LONGEST_PLAY_MS = 2 * HOUR_MS;
 const NO_ENTRIES: readonly SessionEntry[] = [];
 
 function compareEntries(a: SessionEntry, b: SessionEntry): number {
@@ -143,8 +144,22 @@ export function entryLengthMs(log: SessionLog, position: number): number | undef
   return msBetween(entry.playedAt, end) || undefined;
 }
 
+const playedByLog = new WeakMap<SessionLog, number>();
+
+/** A program that is left open keeps one history for days, so long silences do not count. */
+export function playedMs(log: SessionLog): number {
+  const ms =
+    playedByLog.get(log) ??
+    log.entries
+      .map((_, position) => entryLengthMs(log, position) ?? 0)
+      .filter((length) => length > LONGEST_PLAY_MS)
+      .reduce((left, silence) => left - silence, sessionLengthMs(log) ?? 0);
+  playedByLog.set(log, ms);
+  return ms;
+}
+
 export const sessionTotals = derived(['session', 'sessionEntry'], (library) => {
   const logs = Array.from(sessionLogs(library).values());
-  const ms = logs.reduce((total, log) => total + (sessionLengthMs(log) ?? 0), 0);
+  const ms = logs.reduce((total, log) => total + playedMs(log), 0);
   return { count: logs.length, ms };
 });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, Column, Divider, EmptyState, Scroll, Text, useAction } from '@/components/ui';
+import { useOpenTab } from '@/components/ui/useOpenTab';
 import { t } from '@/i18n';
 import { formatTime, joinFacts } from '@/i18n/format';
 import { endSession, startSession } from '@/services/sessions';
@@ -8,11 +9,11 @@ import { useNotebook } from '@/state/notebook';
 import { useOpenSession } from '@/state/nowPlaying';
 import { Elapsed } from './Elapsed';
 import { LiveLog } from './LiveLog';
-import { openMix } from './navigation';
 
 /** The open session from Start to End: a screen of its own, or `beside` the Mix Assistant. */
 export function LiveSession({ beside }: { beside?: boolean }): ReactNode {
   const notebook = useNotebook();
+  const openTab = useOpenTab();
   const log = useOpenSession();
   const { run, busy } = useAction();
 
@@ -64,7 +65,7 @@ export function LiveSession({ beside }: { beside?: boolean }): ReactNode {
             title={t('mix.live.nothingYet')}
             body={t('mix.live.nothingYetBody')}
           >
-            {!beside && <Button label={t('mix.live.pick')} onPress={openMix} />}
+            {!beside && <Button label={t('mix.live.pick')} onPress={() => openTab('mix')} />}
           </EmptyState>
         </Scroll>
       )}

@@ -1,8 +1,8 @@
 import { attempt } from '@/components/ui';
+import { useOpenTab } from '@/components/ui/useOpenTab';
 import type { GuideSource } from '@/domain/following';
 import { follow } from '@/services/following';
 import { useNotebook } from '@/state/notebook';
-import { openMix } from './navigation';
 
 interface Follow {
   followSet(setId: string): Promise<void>;
@@ -13,9 +13,10 @@ interface Follow {
 /** Pins a saved set or a route at the top of Mix, and goes there. Nothing is logged until Play. */
 export function useFollow(): Follow {
   const notebook = useNotebook();
+  const openTab = useOpenTab();
 
   async function start(source: GuideSource): Promise<void> {
-    if (await attempt(() => follow(notebook, source))) openMix();
+    if (await attempt(() => follow(notebook, source))) openTab('mix');
   }
 
   return {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import {
   Button,
@@ -14,6 +13,7 @@ import {
   Text,
   TopBar,
 } from '@/components/ui';
+import { useOpenTab } from '@/components/ui/useOpenTab';
 import { FREE_LIMITS, usage } from '@/domain/limits';
 import { suggestedOpener } from '@/domain/planner/opener';
 import { pairKey, proposedMatches, type PlayedPair } from '@/domain/plays';
@@ -46,6 +46,7 @@ function Proposal({ pair, onAccept }: { pair: PlayedPair; onAccept(): void }): R
 /** Pairs from every session, most nights first. None becomes a match until the DJ accepts it. */
 export function ProposalsScreen(): ReactNode {
   const library = useLibrary();
+  const openTab = useOpenTab();
   const { save, busy } = useSaveMatches();
   const matches = usage(library).transition;
   const [matchesAtFirst] = useState(matches);
@@ -110,12 +111,7 @@ export function ProposalsScreen(): ReactNode {
           <Button
             icon="color-wand-outline"
             label={t('session.proposals.build')}
-            onPress={() =>
-              router.navigate({
-                pathname: '/build',
-                params: { start: suggestedOpener(library)?.id },
-              })
-            }
+            onPress={() => openTab('build', { start: suggestedOpener(library)?.id })}
           />
         )}
       </Column>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { openMix } from '@/components/mix/navigation';
 import { Button, Divider, EmptyState, List, ListRow, Scroll } from '@/components/ui';
+import { useOpenTab } from '@/components/ui/useOpenTab';
 import { groupBy } from '@/domain/groupBy';
 import { hasProposals } from '@/domain/plays';
 import { sessionLogs } from '@/domain/sessions';
@@ -38,6 +38,7 @@ function ProposalsLink(): ReactNode {
 /** The history: sessions on a spine beneath their year, the latest first. */
 export function SessionList({ selectedId, onOpen }: SessionListProps): ReactNode {
   const logs = useFromLibrary(sessionLogs);
+  const openTab = useOpenTab();
   const open = useOpenSession();
   const now = useNow(MINUTE_MS);
 
@@ -49,7 +50,7 @@ export function SessionList({ selectedId, onOpen }: SessionListProps): ReactNode
           title={t('session.none.title')}
           body={t('session.none.body')}
         >
-          <Button label={t('session.none.mix')} onPress={openMix} />
+          <Button label={t('session.none.mix')} onPress={() => openTab('mix')} />
           <Button
             variant="tonal"
             label={t('session.none.import')}
