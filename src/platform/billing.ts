@@ -8,7 +8,6 @@ export function appStoreBilling(store: AppStoreModule, productId: string): Billi
   return {
     offer: () => store.product(productId),
     purchase: (accountId) => store.purchase(productId, accountId),
-    // Even if the sign-in is dismissed, what the device already knows is worth sending.
     restore: () => store.sync().then(currentEntitlement),
     currentEntitlement,
     finish: (transactionId) => store.finish(transactionId),
