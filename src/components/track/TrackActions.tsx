@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { openMix } from '@/components/mix/navigation';
 import { usePlay } from '@/components/mix/usePlay';
 import { Button, Row } from '@/components/ui';
+import { useOpenTab } from '@/components/ui/useOpenTab';
 import type { Track } from '@/domain/records';
 import { t } from '@/i18n';
 import { space } from '@/theme';
@@ -18,13 +17,20 @@ interface TrackActionsProps {
 export function TrackActions({ track, onMatch }: TrackActionsProps): ReactNode {
   const [picking, setPicking] = useState(false);
   const play = usePlay();
+  const openTab = useOpenTab();
+  const buildSet = (): void => openTab('build', { start: track.id });
+
+  async function playInMix(): Promise<void> {
+    if (await play(track.id)) openTab('mix');
+  }
+
   return (
     <Row wrap gap="sm">
       <Button
         style={styles.button}
         icon="play"
         label={t('track.detail.play')}
-        onPress={async () => (await play(track.id)) && openMix()}
+        onPress={playInMix}
       />
       <Button
         style={styles.button}
@@ -37,7 +43,7 @@ export function TrackActions({ track, onMatch }: TrackActionsProps): ReactNode {
         style={styles.button}
         variant="tonal"
         label={t('track.detail.buildSet')}
-        onPress={() => router.navigate(`/build?start=${track.id}`)}
+        onPress={buildSet}
       />
       <TrackPicker
         visible={picking}

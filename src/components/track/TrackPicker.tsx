@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { FitBadges, TrackRow } from '@/components/music';
 import { Row } from '@/components/ui';
 import { fitBetween } from '@/domain/fit';
@@ -10,6 +11,7 @@ import type { TrackFacts } from '@/domain/tracks';
 import { t } from '@/i18n';
 import { useLibrary } from '@/state/notebook';
 import { useTolerance } from '@/state/preferences';
+import { space } from '@/theme';
 import { PickerDialog } from './PickerDialog';
 import { usePickerSearch } from './usePickerSearch';
 
@@ -53,7 +55,7 @@ function OpenPicker({ title, from, exclude = [], onPick, onClose }: TrackPickerP
           onPress={() => pick(track)}
           detail={
             from && (
-              <Row gap="sm">
+              <Row wrap justify="flex-end" style={styles.badges}>
                 <FitBadges fit={fitBetween(from, track, tolerance)} />
               </Row>
             )
@@ -63,3 +65,5 @@ function OpenPicker({ title, from, exclude = [], onPick, onClose }: TrackPickerP
     />
   );
 }
+
+const styles = StyleSheet.create({ badges: { maxWidth: '44%', columnGap: space.sm } });

@@ -27,5 +27,5 @@ export function shadeOf(key: CamelotKey, { current, counts }: Shading): number {
     return BY_COUNT[Math.ceil(share * (BY_COUNT.length - 1))] as number;
   }
   if (key === current) return 1;
-  return current && compatibleKeys(current).includes(key) ? BRIGHT : RESTING;
+  return !current || compatibleKeys(current).includes(key) ? BRIGHT : RESTING;
 }

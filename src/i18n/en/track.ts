@@ -64,7 +64,7 @@ export const track = {
     add: 'Add match',
     edit: 'Edit match',
     editNamed: 'Edit match with {{name}}',
-    pick: 'What does “{{name}}” mix into?',
+    pick: 'What follows “{{name}}”?',
     save: 'Save match',
     removed: 'Match removed',
     saved: 'saved match',
