@@ -55,7 +55,7 @@ function OpenExportDialog({ entity, id, onClose }: ExportDialogProps): ReactNode
   }
 
   const save = (format: ExportFormat): void =>
-    finish(() => saveFile(listFile(library, list, format, notebook.now())));
+    finish(() => listFile(library, list, format, notebook.now()).then(saveFile));
 
   function choose(format: ExportFormat): void {
     if (needsPaths(format) && tracks.some((track) => !track.location)) setWarnedOf(format);

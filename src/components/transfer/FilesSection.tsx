@@ -1,14 +1,23 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Group, ListRow, useAction } from '@/components/ui';
+import { Column, Group, ListRow } from '@/components/ui';
 import { t } from '@/i18n';
 import { saveFile } from '@/platform/files';
 import { backupFile } from '@/services/export/files';
 import { useNotebook } from '@/state/notebook';
+import { TaskProgress } from './TaskProgress';
+import { useLongTask } from './useLongTask';
 
 export function FilesSection(): ReactNode {
   const notebook = useNotebook();
-  const { run } = useAction();
+  const { task, perform } = useLongTask();
+
+  function backUp(): void {
+    void perform('backingUp', (progress) =>
+      backupFile(notebook.getState().library, notebook.now(), progress).then(saveFile),
+    );
+  }
+
   return (
     <Group title={t('transfer.settings.title')}>
       <ListRow
@@ -22,8 +31,13 @@ export function FilesSection(): ReactNode {
         icon="share-outline"
         title={t('transfer.settings.backup')}
         subtitle={t('transfer.settings.backupHint')}
-        onPress={() => run(() => saveFile(backupFile(notebook.getState().library, notebook.now())))}
+        onPress={backUp}
       />
+      {task && (
+        <Column padX="lg" padY="md">
+          <TaskProgress task={task} />
+        </Column>
+      )}
     </Group>
   );
 }

@@ -1,12 +1,12 @@
 import { parse as parseSlowly } from 'lossless-json';
 import * as z from 'zod';
 import { FileError } from '../fileError';
-import { createPacer } from '../pacer';
-import type { ReadOptions } from '../reading';
+import { createPacer, type Progress } from '../pacer';
 import { visitTrackIds } from './references';
 import {
   ARCHIVE_FORMAT,
   ARCHIVE_VERSION,
+  itemCount,
   outlineSchema,
   PARTS,
   type Archive,
@@ -79,14 +79,14 @@ function checkIds(archive: Archive): void {
 }
 
 /** Reads all of a Blendline file or none of it: the first fault is thrown with its line or field. */
-export async function readArchive(text: string, options: ReadOptions = {}): Promise<Archive> {
+export async function readArchive(text: string, progress: Progress = {}): Promise<Archive> {
   const json = parseJson(text);
   if (!signatureSchema.safeParse(json).success) throw new FileError('unsupported');
   if (newerSchema.safeParse(json).success) throw new FileError('newerVersion');
   const outline = validate(outlineSchema, json, []);
 
-  const pace = createPacer(options);
-  const total = Object.values(outline).filter(Array.isArray).flat().length;
+  const pace = createPacer(progress);
+  const total = itemCount(outline);
   let done = 0;
 
   async function readList<T>(name: ListName, schema: z.ZodType<T>): Promise<T[]> {

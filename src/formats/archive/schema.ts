@@ -80,3 +80,10 @@ export interface Archive extends Header {
 }
 
 export type ListName = Exclude<keyof Archive, keyof Header>;
+
+export function itemCount(lists: Record<ListName, unknown[]>): number {
+  return Object.values(lists).reduce(
+    (sum, list) => sum + (Array.isArray(list) ? list.length : 0),
+    0,
+  );
+}

@@ -1,11 +1,23 @@
-import type { Archive } from './schema';
+import { createPacer, forEachPaced } from '../pacer';
+import { itemCount, type Archive } from './schema';
 
 /** One record to a line: as small as plain JSON, yet easy to search, compare and mend. */
-export function writeArchive(archive: Archive): string {
-  const members = Object.entries(archive).map(([name, value]: [string, unknown]) => {
-    if (!Array.isArray(value) || value.length === 0) return `  "${name}": ${JSON.stringify(value)}`;
-    const lines = value.map((item) => `    ${JSON.stringify(item)}`);
-    return `  "${name}": [\n${lines.join(',\n')}\n  ]`;
-  });
+export async function writeArchive(archive: Archive, pace = createPacer({})): Promise<string> {
+  const total = itemCount(archive);
+  const members: string[] = [];
+  let done = 0;
+
+  for (const [name, value] of Object.entries<unknown>({ ...archive })) {
+    const items: unknown[] = Array.isArray(value) ? value : [];
+    const lines: string[] = [];
+    await forEachPaced(
+      items,
+      () => pace((done + lines.length) / total),
+      (item) => lines.push(`    ${JSON.stringify(item)}`),
+    );
+    done += lines.length;
+    const json = lines.length > 0 ? `[\n${lines.join(',\n')}\n  ]` : JSON.stringify(value);
+    members.push(`  "${name}": ${json}`);
+  }
   return `{\n${members.join(',\n')}\n}\n`;
 }

@@ -34,6 +34,9 @@ export const transfer = {
     title: 'Import',
     addFiles: 'Add more files',
     dropNow: 'Drop to read',
+  },
+  stage: {
+    backingUp: 'Preparing your backup…',
     reading: 'Reading…',
     linking: 'Comparing with your library…',
     storing: 'Importing…',

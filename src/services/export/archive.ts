@@ -15,6 +15,7 @@ import {
   type Archive,
   type Archived,
 } from '@/formats/archive/schema';
+import { createPacer, forEachPaced, type Pacer } from '@/formats/pacer';
 
 interface Selection {
   matches?: Transition[];
@@ -72,32 +73,34 @@ function remainsOf(library: Library, id: string): Omit<Tombstone, 'deviceId'> {
   return (version.op === 'delete' ? version : tombstoneOf(version)).payload;
 }
 
-function archiveTracks(
+async function archiveTracks(
   library: Library,
-  ids: Iterable<string>,
-): Pick<Archive, 'tracks' | 'removedTracks'> {
+  ids: readonly string[],
+  pace: Pacer,
+): Promise<Pick<Archive, 'tracks' | 'removedTracks'>> {
   const tracks: Archive['tracks'] = [];
   const removedTracks: Archive['removedTracks'] = [];
-  for (const id of ids) {
+  await forEachPaced(ids, pace, (id) => {
     const track = findRecord(library, 'track', id);
     if (track && resolveTrackId(library, id) === id) {
       tracks.push(archived('track', { ...track, genre: findGenre(library, track.genreId)?.name }));
     } else {
       removedTracks.push(archived('removedTrack', remainsOf(library, id)));
     }
-  }
+  });
   return { tracks, removedTracks };
 }
 
-function assemble(
+async function assemble(
   library: Library,
   header: Pick<Archive, 'kind' | 'exportedAt'>,
   selection: Selection,
   trackIds = new Set<string>(),
-): Archive {
+  pace = createPacer({}),
+): Promise<Archive> {
   const lists = archiveLists(library, selection);
   visitTrackIds(lists, (id) => trackIds.add(id));
-  const { tracks, removedTracks } = archiveTracks(library, trackIds);
+  const { tracks, removedTracks } = await archiveTracks(library, Array.from(trackIds), pace);
 
   const used = new Set(tracks.map((track) => track.genre));
   const genres = genreIndex(library)
@@ -109,7 +112,11 @@ function assemble(
   return { ...signature, ...header, genres, tracks, removedTracks, ...lists };
 }
 
-export function archiveOfList(library: Library, list: TrackList, exportedAt: Timestamp): Archive {
+export function archiveOfList(
+  library: Library,
+  list: TrackList,
+  exportedAt: Timestamp,
+): Promise<Archive> {
   if ('trackIds' in list)
     return assemble(library, { kind: 'playlist', exportedAt }, { playlists: [list] });
   if ('steps' in list) return assemble(library, { kind: 'set', exportedAt }, { sets: [list] });
@@ -117,7 +124,7 @@ export function archiveOfList(library: Library, list: TrackList, exportedAt: Tim
 }
 
 /** Everything, Recently Deleted included. */
-export function backupOf(library: Library, exportedAt: Timestamp): Archive {
+export function backupOf(library: Library, exportedAt: Timestamp, pace?: Pacer): Promise<Archive> {
   const { track, playlist, set, session } = library.tables;
   const merged = Array.from(track.tombstones.values()).filter(({ mergedInto }) => mergedInto);
   const selection = {
@@ -130,5 +137,5 @@ export function backupOf(library: Library, exportedAt: Timestamp): Archive {
     ...track.records.keys(),
     ...merged.flatMap(({ id }) => [id, resolveTrackId(library, id)]),
   ]);
-  return assemble(library, { kind: 'backup', exportedAt }, selection, trackIds);
+  return assemble(library, { kind: 'backup', exportedAt }, selection, trackIds, pace);
 }

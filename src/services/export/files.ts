@@ -5,6 +5,8 @@ import type { Timestamp } from '@/domain/time';
 import { listedTrackIds, type ListEntity, type TrackList } from '@/domain/trackLists';
 import { trackRef } from '@/domain/tracks';
 import { writeArchive } from '@/formats/archive/write';
+import { createPacer, type Progress } from '@/formats/pacer';
+import { stage } from '@/formats/stage';
 import {
   writeM3u,
   writePlaylistCsv,
@@ -52,27 +54,30 @@ function textFile(name: string, format: ExportFormat, text: string): TextFile {
   return { name: safeFileName(name, format), mimeType: MIME_TYPES[format], text };
 }
 
-export function listFile(
+export async function listFile(
   library: Library,
   list: TrackList,
   format: ExportFormat,
   now: Timestamp,
-): TextFile {
+): Promise<TextFile> {
   const name = exportName(list);
   const tracks = outgoingTracks(library, list);
-  const writers: Record<ExportFormat, () => string> = {
+  const writers: Record<ExportFormat, () => string | Promise<string>> = {
     m3u8: () => writeM3u({ name, tracks }),
     xml: () => writeRekordboxXml({ name, tracks }),
     csv: () => writePlaylistCsv(tracks),
-    json: () => writeArchive(archiveOfList(library, list, now)),
+    json: () => archiveOfList(library, list, now).then(writeArchive),
   };
-  return textFile(name, format, writers[format]());
+  return textFile(name, format, await writers[format]());
 }
 
-export function backupFile(library: Library, now: Timestamp): TextFile {
-  return textFile(
-    `Blendline backup ${localDay(now)}`,
-    'json',
-    writeArchive(backupOf(library, now)),
-  );
+export async function backupFile(
+  library: Library,
+  now: Timestamp,
+  progress: Progress = {},
+): Promise<TextFile> {
+  const pace = createPacer(progress);
+  const archive = await backupOf(library, now, stage(pace, 0, 0.5));
+  const text = await writeArchive(archive, stage(pace, 0.5, 1));
+  return textFile(`Blendline backup ${localDay(now)}`, 'json', text);
 }

@@ -1,12 +1,10 @@
 import { readArchive } from '@/formats/archive/read';
 import type { FileSource } from '@/formats/collection';
 import { FileError } from '@/formats/fileError';
-import { createPacer } from '@/formats/pacer';
+import { createPacer, type Progress } from '@/formats/pacer';
 import { readFile } from '@/formats/readFile';
 import type { Answers, Question, ReadOptions } from '@/formats/reading';
 import { archiveContents, collectionContents, type Contents } from './contents';
-
-export type Progress = Pick<ReadOptions, 'signal' | 'onProgress'>;
 
 export interface FileRequest {
   source: FileSource;

@@ -1,9 +1,9 @@
 import { transitionId } from '@/domain/ids';
 import type { ListEntity } from '@/domain/trackLists';
-import { createPacer, forEachPaced, type Pacer } from '@/formats/pacer';
+import { createPacer, forEachPaced, type Progress } from '@/formats/pacer';
+import { stage } from '@/formats/stage';
 import { LimitError, planOf, type Notebook } from '../notebook';
 import { linkFiles } from './link';
-import type { Progress } from './pickedFiles';
 import { limitAhead, planImport, type ImportPlan } from './plan';
 import { storeList } from './storeLists';
 import { storeTracks } from './storeTracks';
@@ -16,7 +16,7 @@ export interface ImportResult {
 }
 
 // Where each stage ends on the progress bar. The rest is SQLite's.
-const STAGE = { tracks: 0.3, lists: 0.45, matches: 0.5 };
+const ENDS = { tracks: 0.3, lists: 0.45, matches: 0.5 };
 
 /** Carries out a plan in one transaction: all of it is stored, or nothing is. */
 export async function storeImport(
@@ -29,10 +29,6 @@ export async function storeImport(
   if (limit) throw new LimitError(limit);
 
   const pace = createPacer({ signal, onProgress });
-  const between =
-    (from: number, to: number): Pacer =>
-    (fraction) =>
-      pace(from + (to - from) * fraction);
 
   return notebook.write(
     async (edit) => {
@@ -41,21 +37,26 @@ export async function storeImport(
       // Sync may have changed the library since the preview was made.
       if (library !== plan.links.library) {
         const { files, corrections } = plan.links;
-        const links = await linkFiles(files, { library, corrections, newId, pace: between(0, 0) });
+        const links = await linkFiles(files, {
+          library,
+          corrections,
+          newId,
+          pace: stage(pace, 0, 0),
+        });
         plan = planImport(links, plan.choices);
       }
       const { writes } = plan;
 
-      await storeTracks(edit, plan, between(0, STAGE.tracks));
+      await storeTracks(edit, plan, stage(pace, 0, ENDS.tracks));
 
       const lists: ImportResult['lists'] = [];
       for (const list of writes.lists) {
-        await between(STAGE.tracks, STAGE.lists)(lists.length / writes.lists.length);
+        await stage(pace, ENDS.tracks, ENDS.lists)(lists.length / writes.lists.length);
         lists.push({ entity: list.entity, id: storeList(edit, list) });
       }
       for (const list of writes.deletedLists) storeList(edit, list);
 
-      await forEachPaced(writes.matches, between(STAGE.lists, STAGE.matches), (match) =>
+      await forEachPaced(writes.matches, stage(pace, ENDS.lists, ENDS.matches), (match) =>
         edit.create('transition', match, transitionId(match.fromTrackId, match.toTrackId)),
       );
 
@@ -70,7 +71,7 @@ export async function storeImport(
       bulk: true,
       signal,
       onProgress: (saved, total) =>
-        onProgress?.(STAGE.matches + (1 - STAGE.matches) * (saved / total)),
+        onProgress?.(ENDS.matches + (1 - ENDS.matches) * (saved / total)),
     },
   );
 }

@@ -1,28 +1,17 @@
 import { findGenre } from '@/domain/genres';
 import type { Library } from '@/domain/library';
 import type { Track } from '@/domain/records';
+import { COLUMN_FIELDS, type ColumnField } from '@/formats/reading';
 import type { TrackItem } from './contents';
 
-const DETAILS = [
-  'artist',
-  'bpm',
-  'camelotKey',
-  'energy',
-  'genre',
-  'mood',
-  'notes',
-  'durationSeconds',
-  'location',
-] as const;
-
-export type TrackDetails = Pick<TrackItem, (typeof DETAILS)[number]>;
+export type TrackDetails = Partial<Pick<TrackItem, ColumnField>>;
 export type Analysis = Pick<Track, 'bpm' | 'camelotKey'>;
 
 /** For each detail that `known` lacks, the first value that one of the rows has. */
 export function detailsFrom(rows: readonly TrackItem[], known: TrackDetails = {}): TrackDetails {
   const details: Record<string, unknown> = {};
   for (const row of rows) {
-    for (const field of DETAILS) {
+    for (const field of COLUMN_FIELDS) {
       if (row[field] && known[field] === undefined) details[field] ??= row[field];
     }
   }

@@ -9,11 +9,13 @@ import { aMatch, aTrack, libraryOf, STAMP } from '../../support/records';
 
 const [a, b] = [aTrack('A', { bpm: 124 }), aTrack('B')];
 const playlist = { id: derivedId('crate'), name: 'Crate', trackIds: [a.id, b.id], ...STAMP };
-const archive = backupOf(
-  libraryOf({ track: [a, b], transition: [aMatch(a, b)], playlist: [playlist] }),
-  STAMP.updatedAt,
-);
-const text = writeArchive(archive);
+const library = libraryOf({ track: [a, b], transition: [aMatch(a, b)], playlist: [playlist] });
+let archive, text;
+
+beforeAll(async () => {
+  archive = await backupOf(library, STAMP.updatedAt);
+  text = await writeArchive(archive);
+});
 
 function changed(change) {
   const json = JSON.parse(text);
@@ -32,9 +34,9 @@ test('a list that is empty may be left out', async () => {
   expect(await readArchive(changed((json) => delete json.sessions))).toEqual(archive);
 });
 
-test('a field that a later version synced here stays out of the file', () => {
-  const library = libraryOf({ track: [{ ...a, colour: 'red' }] });
-  expect(backupOf(library, STAMP.updatedAt).tracks[0]).not.toHaveProperty('colour');
+test('a field that a later version synced here stays out of the file', async () => {
+  const synced = libraryOf({ track: [{ ...a, colour: 'red' }] });
+  expect((await backupOf(synced, STAMP.updatedAt)).tracks[0]).not.toHaveProperty('colour');
 });
 
 test.each([
@@ -56,17 +58,20 @@ test.each([
 });
 
 test.each([
-  ['a missing comma', text.replace('"title":"B",', '"title":"B"'), 9],
-  ['a trailing comma', text.replace('}\n  ],\n  "removedTracks"', '},],\n  "removedTracks"'), 9],
-  ['a bare word', text.replace('"backup"', 'backup'), 4],
-])('%s is found by its line', async (_, broken, line) => {
-  await expect(readArchive(broken)).rejects.toMatchObject({ code: 'brokenJson', place: { line } });
+  ['a missing comma', '"title":"B",', '"title":"B"', 9],
+  ['a trailing comma', '}\n  ],\n  "removedTracks"', '},],\n  "removedTracks"', 9],
+  ['a bare word', '"backup"', 'backup', 4],
+])('%s is found by its line', async (_, good, bad, line) => {
+  await expect(readArchive(text.replace(good, bad))).rejects.toMatchObject({
+    code: 'brokenJson',
+    place: { line },
+  });
 });
 
 test.each([
   ['newerVersion', '{"format":"blendline","version":2,"anything":[]}'],
   ['unsupported', '{"name":"some-package","version":2}'],
-  ['truncated', text.slice(0, 300)],
+  ['truncated', '{"format":"blendline","version":1,"tracks":[{"title":"Amb'],
   ['tooDeep', `{"a":${'['.repeat(200_000)}`],
 ])('refuses with %s', async (code, content) => {
   await expect(readArchive(content)).rejects.toMatchObject({ code });

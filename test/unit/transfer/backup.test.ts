@@ -20,7 +20,7 @@ import { anyLife, notebookAfter, playNight } from './livedIn';
 
 const backup = (notebook) => backupFile(notebook.getState().library, notebook.now());
 const exported = (notebook, list) =>
-  reopened(listFile(notebook.getState().library, list, 'json', notebook.now()));
+  listFile(notebook.getState().library, list, 'json', notebook.now()).then(reopened);
 
 /** All that a user could see of a library. `trackIds` are the ids to look up, merged ones too. */
 function asSeen(notebook, trackIds) {
@@ -70,7 +70,7 @@ test('any library survives backup and restore, and restoring it again adds nothi
       const { records, tombstones } = original.getState().library.tables.track;
       const merged = [...tombstones.values()].filter(({ mergedInto }) => mergedInto);
       const trackIds = [...records.keys(), ...merged.map(({ id }) => id)];
-      const file = backup(original);
+      const file = await backup(original);
       const restored = await testNotebook({ plan: 'pro' });
 
       await importFiles(restored, [reopened(file)]);
@@ -90,7 +90,7 @@ test('restoring any backup over any other library a second time adds nothing', a
   await fc.assert(
     fc.asyncProperty(anyLife, anyLife, async (theirs, mine) => {
       const [source, notebook] = [await notebookAfter(theirs), await notebookAfter(mine)];
-      const file = reopened(backup(source));
+      const file = reopened(await backup(source));
       await importFiles(notebook, [file]);
       const { library } = notebook.getState();
 
@@ -118,7 +118,7 @@ async function withSet() {
 
 test('a set that was exported and deleted comes back as a new one, once', async () => {
   const { notebook, set } = await withSet();
-  const file = exported(notebook, set);
+  const file = await exported(notebook, set);
   await deleteRecords(notebook, 'set', [set.id]);
 
   await importFiles(notebook, [file]);
@@ -134,7 +134,7 @@ test('another DJ gets only the set’s tracks, linked to their own by title and 
   const friend = await testNotebook();
   const [own] = await addTracks(friend, [{ title: 'a' }]);
 
-  await importFiles(friend, [exported(notebook, set)]);
+  await importFiles(friend, [await exported(notebook, set)]);
 
   expect(listed(friend, 'set')).toEqual(['Friday: a B']);
   expect(live(friend, 'set')[0].startTrackId).toBe(own.id);
@@ -143,7 +143,7 @@ test('another DJ gets only the set’s tracks, linked to their own by title and 
 
 test('an old backup undoes no later work', async () => {
   const { notebook, set, match } = await withSet();
-  const file = reopened(backup(notebook));
+  const file = reopened(await backup(notebook));
   await saveMatch(notebook, { ...match, priority: 5 });
   await notebook.write((edit) => {
     edit.update('set', set.id, { steps: set.steps.slice(1) });
@@ -159,7 +159,7 @@ test('an old backup undoes no later work', async () => {
 test('a restored record loses to its original, should sync bring that later', async () => {
   const { notebook } = await withSet();
   const newPhone = await testNotebook();
-  await importFiles(newPhone, [reopened(backup(notebook))]);
+  await importFiles(newPhone, [reopened(await backup(notebook))]);
 
   for (const entity of ['track', 'transition', 'set'] as const) {
     const [original, copy] = [notebook, newPhone].map((device) =>
@@ -175,7 +175,7 @@ test('a session exported while open is imported as ended at its last play', asyn
   const session = await playNight(notebook, Object.values(match), open, 60_000);
   const other = await testNotebook();
 
-  await importFiles(other, [exported(notebook, session)]);
+  await importFiles(other, [await exported(notebook, session)]);
 
   expect(live(other, 'session')).toMatchObject([
     { status: 'ended', endedAt: '2026-03-06T23:01:00.000Z' },

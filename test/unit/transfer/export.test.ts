@@ -25,7 +25,7 @@ test.each(['json', 'csv', 'm3u8', 'xml'] as const)(
   async (format) => {
     const { notebook, ids, library } = await withTracks();
     const playlist = await createPlaylist(notebook, 'Warm-up', ids);
-    const file = reopened(listFile(library(), playlist, format, notebook.now()));
+    const file = reopened(await listFile(library(), playlist, format, notebook.now()));
     const elsewhere = await testNotebook();
 
     await importFiles(elsewhere, [file]);

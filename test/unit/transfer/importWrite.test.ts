@@ -25,7 +25,7 @@ describe('free limits', () => {
       tracks.filter((to) => to !== from).map((to) => ({ fromTrackId: from.id, toTrackId: to.id })),
     );
     await saveMatches(source, pairs);
-    return reopened(backupFile(source.getState().library, source.now()));
+    return reopened(await backupFile(source.getState().library, source.now()));
   }
 
   test.each([

@@ -12,9 +12,9 @@ import { FilesTab } from './FilesTab';
 import { ImportButton } from './ImportButton';
 import { ListsTab } from './ListsTab';
 import { Summary } from './Summary';
-import { TaskProgress } from './TaskProgress';
+import { TaskProgress } from '../TaskProgress';
 import { TracksTab } from './TracksTab';
-import { createLongTask, type LongTask } from './useLongTask';
+import { createLongTask, type LongTask } from '../useLongTask';
 import type { PickedFiles } from './usePickedFiles';
 import { usePreview } from './usePreview';
 

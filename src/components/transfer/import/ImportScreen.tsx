@@ -8,8 +8,8 @@ import { DropTarget } from './DropTarget';
 import { ImportDone } from './ImportDone';
 import { ImportPreview } from './ImportPreview';
 import { ImportStart } from './ImportStart';
-import { TaskProgress } from './TaskProgress';
-import { useLongTask } from './useLongTask';
+import { TaskProgress } from '../TaskProgress';
+import { useLongTask } from '../useLongTask';
 import { usePickedFiles } from './usePickedFiles';
 
 export function ImportScreen(): ReactNode {

@@ -5,7 +5,7 @@ import { watchFileDrops } from '@/platform/fileDrop';
 import { pickFiles } from '@/platform/files';
 import { readFiles, type PickedFile } from '@/services/import/pickedFiles';
 import { useAction } from '@/components/ui';
-import type { LongTasks } from './useLongTask';
+import type { LongTasks } from '../useLongTask';
 
 export interface PickedFiles {
   files: readonly PickedFile[];

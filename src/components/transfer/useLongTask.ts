@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { useAction } from '@/components/ui';
-import type { Progress } from '@/services/import/pickedFiles';
+import type { Progress } from '@/formats/pacer';
 import { CancelledError } from '@/services/notebook';
 
 export interface LongTask {
-  stage: 'reading' | 'linking' | 'storing';
+  stage: 'reading' | 'linking' | 'storing' | 'backingUp';
   /** From 0 to 1. A store of its own, so that only the bar renders as it moves. */
   fraction: StoreApi<number>;
   progress: Required<Progress>;

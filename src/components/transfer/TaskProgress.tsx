@@ -14,7 +14,7 @@ interface TaskProgressProps {
 
 export function TaskProgress({ task, centred }: TaskProgressProps): ReactNode {
   const fraction = useStore(task.fraction);
-  const label = t(`transfer.import.${task.stage}`);
+  const label = t(`transfer.stage.${task.stage}`);
   return (
     <Row gap="lg" style={centred && styles.centred}>
       <Column fill gap="sm">
