@@ -8,6 +8,8 @@ import { createMemoryServer } from '../support/memoryServer';
 import { signIn } from '../support/serverClient';
 import { renderApp } from './support';
 
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+
 const DJ = 'dj@example.com';
 const PRODUCT = 'app.blendline.pro';
 

@@ -14,28 +14,40 @@ interface DragHandleProps {
   onPress(): void;
 }
 
-function usePan(
-  index: number,
-  controls: DragControls,
-  onLift: (lifted: boolean) => void,
-): PanGesture {
+interface PanHandlers {
+  onDown(y: number): void;
+  onLift(): void;
+  onMove(y: number): void;
+  onEnd(dropped: boolean): void;
+}
+
+function usePan({ onDown, onLift, onMove, onEnd }: PanHandlers): PanGesture {
   return Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-4, 4])
-    .onBegin(() => onLift(false))
-    .onStart(() => {
-      onLift(true);
-      controls.begin(index);
-    })
-    .onUpdate(({ translationY }) => controls.follow(translationY))
-    .onEnd((_event, dropped) => controls.end(dropped));
+    .onBegin(({ absoluteY }) => onDown(absoluteY))
+    .onStart(() => onLift())
+    .onUpdate(({ absoluteY }) => onMove(absoluteY))
+    .onEnd((_event, dropped) => onEnd(dropped));
 }
 
 /** Drag it, press the arrow keys on it, or tap it for a menu of moves. */
 export function DragHandle({ name, index, controls, onStep, onPress }: DragHandleProps): ReactNode {
   // A browser ends a drag with a click, which must not open the menu.
   const dragged = useRef(false);
-  const pan = usePan(index, controls, (lifted) => (dragged.current = lifted));
+  const downAt = useRef(0);
+  const pan = usePan({
+    onDown(y) {
+      downAt.current = y;
+      dragged.current = false;
+    },
+    onLift() {
+      dragged.current = true;
+      controls.begin(index);
+    },
+    onMove: (y) => controls.follow(y - downAt.current),
+    onEnd: controls.end,
+  });
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false}>

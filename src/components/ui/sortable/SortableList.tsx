@@ -2,6 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { radius, size, useColors } from '@/theme';
+import { Icon } from '../Icon';
 import { List } from '../List';
 import { attempt } from '../useAction';
 import { DragHandle } from './DragHandle';
@@ -40,7 +41,14 @@ export function SortableList<T>(props: SortableListProps<T>): ReactNode {
     to >= 0 && to < data.length && attempt(() => onMove(from, to));
   const { drag, top, controls } = useDrag(list, headerHeight, move);
   const likenessOf = (index: number): ReactNode =>
-    data[index] && renderRow(data[index], index, <View style={styles.handleRoom} />);
+    data[index] &&
+    renderRow(
+      data[index],
+      index,
+      <View style={styles.handleRoom}>
+        <Icon name="reorder-two-outline" size={22} color="faint" />
+      </View>,
+    );
 
   // A list clips what leaves a row's place, so a place shows a likeness of the row that moved in.
   function renderPlace(item: T, index: number): ReactNode {
@@ -119,5 +127,10 @@ const styles = StyleSheet.create({
     boxShadow: '0 6px 20px #00000040',
     pointerEvents: 'none',
   },
-  handleRoom: { width: size.target },
+  handleRoom: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
