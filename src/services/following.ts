@@ -1,4 +1,5 @@
-import { guideSteps, type Guide, type GuideSource } from '@/domain/following';
+import { shallow } from 'zustand/vanilla/shallow';
+import { guideProgress, guideSteps, type Guide, type GuideSource } from '@/domain/following';
 import { addMs } from '@/domain/time';
 import { resolveTrackId } from '@/domain/tracks';
 import type { Notebook } from './notebook';
@@ -15,10 +16,16 @@ export function follow(notebook: Notebook, source: GuideSource): Promise<void> {
     );
     // What is playing counts only if the guide starts with it.
     const since = playing && addMs(playing.playedAt, playingId === firstId ? 0 : 1);
-    const others = (edit.get(GUIDES) ?? [])
+    const guides = edit.get(GUIDES) ?? [];
+    const underWay = guides.find(
+      (guide) =>
+        shallow(guide.source, source) &&
+        guideProgress(edit.library, guide, open?.entries ?? []).next,
+    );
+    const others = guides
       .filter((guide) => guide.source.kind !== source.kind)
       .map((guide) => ({ ...guide, left: true }));
-    edit.set(GUIDES, [{ source, since, left: false }, ...others]);
+    edit.set(GUIDES, [{ ...(underWay ?? { source, since }), left: false }, ...others]);
   });
 }
 

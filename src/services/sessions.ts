@@ -60,9 +60,14 @@ export function endSession(notebook: Notebook): Promise<Undo | undefined> {
     const { id } = open.session;
     const guides = edit.get(GUIDES);
     const lastPlay = sessionEnd(open);
-    const endedAt = isForgotten(open, edit.now) ? lastPlay : nowOrAfter(edit.now, lastPlay);
+    const forgotten = isForgotten(open, edit.now);
+    const endedAt = forgotten ? lastPlay : nowOrAfter(edit.now, lastPlay);
     edit.update('session', id, { status: 'ended', endedAt });
-    edit.set(GUIDES, undefined);
+    // A set lined up for tonight outlives last night's session.
+    edit.set(
+      GUIDES,
+      guides?.filter(({ since = '' }) => forgotten && since >= lastPlay),
+    );
     return () =>
       writeToSession(notebook, (undo, another) => {
         if (another) return;

@@ -66,7 +66,6 @@ export function SessionList({ selectedId, onOpen }: SessionListProps): ReactNode
     <List
       data={Array.from(years).flat(2)}
       keyExtractor={(item) => (typeof item === 'number' ? String(item) : item.session.id)}
-      getItemType={(item) => typeof item}
       estimatedItemSize={82}
       ListHeaderComponent={ProposalsLink}
       renderItem={({ item }) =>

@@ -37,7 +37,7 @@ export const session = {
     title: 'Proposed matches',
     count_one: '{{count, number}} pair that you have played and not saved',
     count_other: '{{count, number}} pairs that you have played and not saved',
-    hint: 'Turn what you have played into matches',
+    hint: 'From what you have played',
     filter: 'Nights played',
     all: 'All',
     atLeast: '{{count, number}}+ nights',

@@ -1,14 +1,15 @@
 import { guideProgress } from '@/domain/following';
+import { DAY_MS } from '@/domain/time';
 import { deleteRecords } from '@/services/deleting';
 import { dropGuide, follow, leaveGuide, rejoinGuide } from '@/services/following';
 import { readSlot } from '@/services/notebook';
 import { endSession, GUIDES, playTrack, undoLastPlay } from '@/services/sessions';
 import { saveSet } from '@/services/sets';
 import { openSessionOf } from '../../support/nights';
-import { addTracks, testNotebook } from '../../support/notebook';
+import { addTracks, manualClock, testNotebook } from '../../support/notebook';
 import { connect } from '../../support/sqlite';
 
-let connection, notebook, tracks;
+let clock, connection, notebook, tracks;
 const ids = (titles) => [...titles].map((name) => tracks.find(({ title }) => title === name).id);
 const play = (titles) => Promise.all(ids(titles).map((id) => playTrack(notebook, id)));
 const guides = () => readSlot(notebook.getState().values, GUIDES) ?? [];
@@ -27,8 +28,9 @@ function progress() {
 const next = () => progress()?.next?.track.title;
 
 beforeEach(async () => {
+  clock = manualClock();
   connection = connect();
-  notebook = await testNotebook({ connection });
+  notebook = await testNotebook({ clock, connection });
   tracks = await addTracks(
     notebook,
     [...'ABCDXY'].map((title) => ({ title })),
@@ -94,10 +96,28 @@ it('puts a set aside for a route, and rejoins it where it was left', async () =>
   expect(guides()).toMatchObject([{ left: true }]);
 });
 
+it('keeps its place when asked for again, and starts over once finished', async () => {
+  await followSet('ABC');
+  await play('AB');
+  await follow(notebook, guides()[0].source);
+  expect(next()).toBe('C');
+  await play('C');
+  await follow(notebook, guides()[0].source);
+  expect(next()).toBe('A');
+});
+
+it('stays lined up when last night’s forgotten session is ended', async () => {
+  await play('X');
+  clock.advance(DAY_MS);
+  await followSet('ABC');
+  await endSession(notebook);
+  expect(next()).toBe('A');
+});
+
 it('survives a restart, and ends with the session', async () => {
   await followSet('ABC');
   await play('A');
-  notebook = await testNotebook({ connection });
+  notebook = await testNotebook({ clock, connection });
   expect(next()).toBe('B');
   await endSession(notebook);
   expect(guides()).toEqual([]);

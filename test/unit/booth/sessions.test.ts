@@ -47,6 +47,11 @@ describe('a session’s log', () => {
     expect(sessionTotals(library)).toEqual({ count: 2, ms: 10 * MINUTE_MS });
   });
 
+  it('counts no hours for a silence of days', () => {
+    const library = libraryOf(aNight(at(0), [a, b, [c, 3000]]));
+    expect(sessionTotals(library).ms).toBe(10 * MINUTE_MS);
+  });
+
   it('is left alone by a play in another session', () => {
     const [earlier, tonight] = [aNight(at(-24), [a, b]), aNight(at(0), [a, b])];
     const payload = tonight.sessionEntry.pop();
