@@ -1,7 +1,7 @@
 import { aTrack } from '../support/records';
 import { signIn } from '../support/serverClient';
 import { expect, test, type App } from './support';
-import { button, DJ, startSignedIn, syncBadge } from './support/account';
+import { button, DJ, enterCode, startSignedIn, syncBadge } from './support/account';
 
 const AMBER = aTrack('Amber Static');
 const upsert = (payload) => ({ entity: 'track', op: 'upsert', payload });
@@ -67,10 +67,12 @@ test('a dead token never interrupts Mix, and signing in again sends the plays', 
   await server.context.pool.query('DELETE FROM tokens');
   await app.text(AMBER.title).click();
   await page.getByRole('button', { name: /^Play\b/ }).click();
+  await app.tab('Mix').click();
   await refused;
-  await expect(page).toHaveURL('/mix');
+
   await expect(page.getByRole('heading', { name: AMBER.title })).toBeVisible();
   await expect(app.text(/sign in/i)).toHaveCount(0);
+  await expect(page).toHaveURL('/mix');
 
   await app.tab('Settings').click();
   await page.getByRole('button', { name: /Sync status.*2 pending/ }).click();
