@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
+import { useKeyboardShown } from '@/components/account/useKeyboardShown';
 import { TrackRow } from '@/components/music';
 import { Column, Divider, Header, Pill, Row, SearchField } from '@/components/ui';
 import { playTimes } from '@/domain/plays';
@@ -19,7 +20,7 @@ import { TapShield } from './TapShield';
 import { TracksToPlay } from './TracksToPlay';
 import { usePlay } from './usePlay';
 
-// In a window lower than this, the top scrolls away with the list, which would have no room.
+// With less height than this, or above a keyboard, the top scrolls away with the list.
 const ROOM_TO_PIN = 640;
 
 function Top({ playing, searching }: { playing?: NowPlaying; searching: boolean }): ReactNode {
@@ -50,13 +51,14 @@ export function MixAssistant(): ReactNode {
   const play = usePlay();
   const [text, setText] = useState('');
   const searching = text.trim() !== '';
-  const pinned = useWindowDimensions().height / useFontScale() >= ROOM_TO_PIN;
+  const tall = useWindowDimensions().height / useFontScale() >= ROOM_TO_PIN;
+  const pinned = !useKeyboardShown() && tall;
   const played = playTimes(library, log);
   const moment = playing && { library, playing: playing.track, played, tolerance };
 
   async function playFound(trackId: string): Promise<void> {
     if (!(await play(trackId))) return;
-    setText('');
+    setText((typed) => (typed === text ? '' : typed));
     Keyboard.dismiss();
   }
 
