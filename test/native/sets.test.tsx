@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { savedSets } from '@/domain/sets';
 import { playTrack } from '@/services/sessions';
 import { aSet, aSong } from '../support/planning';
@@ -11,7 +11,19 @@ const copper = aSong('Copper', '4A', 127, 7);
 const records = { track: [amber, basement, copper], transition: [aMatch(amber, basement)] };
 const friday = aSet('Friday', records.track);
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+// A list whose rows differ in height takes no touches until it has measured them.
+async function layOutSteps() {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 90 } };
+  for (const row of await screen.findAllByTestId('set-step')) {
+    await act(async () => fireEvent(row, 'layout', { nativeEvent }));
+  }
+  await waitFor(() => expect(screen.getAllByTestId('set-step')[0]).toBeVisible());
+}
 
 test('a generated set survives a relaunch, and is saved by name', async () => {
   const app = await renderApp({ records, path: '/build' });
@@ -48,6 +60,7 @@ test('Set Detail restores a deleted track, and reopens the set in Build', async 
     records: { ...records, track, set: [friday] },
     path: `/library/set/${friday.id}`,
   });
+  await layOutSteps();
   await press('Restore Basement');
   expect(await screen.findByText('126.0')).toBeOnTheScreen();
 

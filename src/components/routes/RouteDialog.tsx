@@ -1,9 +1,9 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, useEffect, useState, type ReactNode } from 'react';
 import { TrackRow } from '@/components/music';
 import { PickerDialog } from '@/components/track/PickerDialog';
 import { usePickerSearch } from '@/components/track/usePickerSearch';
 import { attempt, Button, Column, Dialog, Divider, EmptyState, ProgressBar } from '@/components/ui';
-import { findRoutes, MAX_ROUTE_STEPS, type Routes } from '@/domain/planner/routes';
+import { findRoutes, MAX_ROUTE_STEPS, prepareRoutes, type Routes } from '@/domain/planner/routes';
 import { tracksInPool } from '@/domain/playlists';
 import type { Track } from '@/domain/records';
 import { searchEntries } from '@/domain/searchIndex';
@@ -42,6 +42,12 @@ function OpenDialog({
   const search = usePickerSearch(searchEntries(library), [from.id]);
   const { start, progress } = usePacedWork();
   const [answer, setAnswer] = useState<Routes & { to: Track }>();
+
+  // Indexes the library while the DJ is still choosing, so that the routes appear at once.
+  useEffect(() => {
+    const timer = setTimeout(() => prepareRoutes(library));
+    return () => clearTimeout(timer);
+  }, [library]);
 
   const routeTo = (to: Track, anyKey = false): unknown =>
     attempt(async () => {

@@ -140,6 +140,12 @@ async function routesFor(library: Library, request: RouteRequest, pace: Pace): P
   return (await walkRoutes(journey, pace)).map((route) => route.map(({ track }) => track));
 }
 
+/** Builds the indexes that `findRoutes` would otherwise build on its first call. */
+export function prepareRoutes(library: Library): void {
+  trackGraph(library);
+  playedPairs(library);
+}
+
 /** Up to three short ways to a track, or the one thing that stands in the way. */
 export async function findRoutes(
   library: Library,
