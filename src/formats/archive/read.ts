@@ -47,7 +47,9 @@ function validate<T>(schema: z.ZodType<T>, value: unknown, path: PropertyKey[]):
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   const stray = issue?.code === 'unrecognized_keys' ? issue.keys.slice(0, 1) : [];
-  return refuse([...path, ...(issue?.path ?? []), ...stray], issue?.message);
+  const isTime = issue?.code === 'invalid_format' && issue.format === 'datetime';
+  const detail = isTime ? 'Expected a UTC time such as 2027-01-07T22:00:00.000Z' : issue?.message;
+  return refuse([...path, ...(issue?.path ?? []), ...stray], detail);
 }
 
 function claimIds(seen: Set<string>, items: readonly { id: string }[], path: PropertyKey[]): void {

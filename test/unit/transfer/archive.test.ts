@@ -49,6 +49,7 @@ test.each([
   ['tracks', (json) => (json.tracks = {})],
   ['matches[0]', (json) => (json.matches[0].toTrackId = a.id)],
   ['playlists[0].trackIds[1]', (json) => (json.playlists[0].trackIds[1] = playlist.id)],
+  ['exportedAt', (json) => (json.exportedAt = '2027-01-07T23:00:00+01:00')],
   ['version', (json) => (json.version = '1')],
 ])('a fault in %s is named', async (field, change) => {
   await expect(readArchive(changed(change))).rejects.toMatchObject({
