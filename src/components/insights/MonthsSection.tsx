@@ -21,11 +21,12 @@ export function MonthsSection({ library }: { library: Library }): ReactNode {
   const pages = monthPages(library, MONTHS_PER_PAGE);
   const at = Math.min(pagesBack, pages.length - 1);
   const months = pages[at] ?? [];
-  const played = playedMonths(library);
-  const totalMs = played.reduce((total, month) => total + month.ms, 0);
+  const totals = sessionTotals(library);
   // Histories from rekordbox have no times, which leaves only their nights to count.
-  const unit = totalMs > 0 ? 'hours' : 'nights';
-  const [busiest] = [...played].sort((a, b) => b.ms - a.ms || b.nights.length - a.nights.length);
+  const unit = totals.ms > 0 ? 'hours' : 'nights';
+  const [busiest] = playedMonths(library).sort(
+    (a, b) => b.ms - a.ms || b.nights.length - a.nights.length,
+  );
 
   const bars = months.map((month) => {
     const count = month.nights.length;
@@ -46,8 +47,7 @@ export function MonthsSection({ library }: { library: Library }): ReactNode {
       aside={t('insights.months.axes')}
       figures={[
         {
-          value:
-            unit === 'hours' ? formatHours(totalMs) : formatCount(sessionTotals(library).count),
+          value: unit === 'hours' ? formatHours(totals.ms) : formatCount(totals.count),
           label: t(`insights.months.total.${unit}`),
           onPress: () => router.navigate('/library?segment=sessions'),
         },

@@ -1,8 +1,7 @@
 import { groupBy } from '../groupBy';
 import { derived, type Library } from '../library';
 import { playTimes } from '../plays';
-import { entryLengthMs, sessionLengthMs, sessionLogs, type SessionLog } from '../sessions';
-import { HOUR_MS } from '../time';
+import { playedMs, sessionLogs, type SessionLog } from '../sessions';
 import { rankTracks, type CountedTrack } from './rankings';
 
 /** A month of the device's calendar. A night belongs to the month in which it began. */
@@ -13,16 +12,6 @@ export interface PlayedMonth {
   nights: readonly SessionLog[];
   /** Nights imported without times add nothing. */
   ms: number;
-}
-
-const LONGEST_PLAY_MS = 2 * HOUR_MS;
-
-/** A program that is left open keeps one history for days, so long silences do not count. */
-function playedMs(log: SessionLog): number {
-  return log.entries
-    .map((_, position) => entryLengthMs(log, position) ?? 0)
-    .filter((ms) => ms > LONGEST_PLAY_MS)
-    .reduce((left, silence) => left - silence, sessionLengthMs(log) ?? 0);
 }
 
 function monthId(date: Date): string {
