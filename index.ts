@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/platform/engine';
 import { HouseBanner } from '@/components/plan/HouseBanner';
 import { API_URL } from '@/platform/apiUrl';
 import { deviceBilling } from '@/platform/billing';

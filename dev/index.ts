@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/platform/engine';
 import { API_URL } from '@/platform/apiUrl';
 import { start } from '@/start';
 import { DeveloperSection } from './developer/DeveloperSection';

@@ -1,4 +1,3 @@
-import '@/platform/textDecoder';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { preventAutoHideAsync } from 'expo-splash-screen';

@@ -11,19 +11,21 @@ const channel = new BroadcastChannel(NAME);
 // Reloading ends SQLite's worker, and puts this tab behind the one that asked.
 channel.onmessage = () => location.reload();
 
-const owned = new Promise<void>((resolve, reject) => {
-  const request = navigator.locks.request(NAME, () => {
-    clearTimeout(handover);
-    waiting.setState(false);
-    resolve();
-    return new Promise<never>(() => undefined);
+function claim(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const request = navigator.locks.request(NAME, () => {
+      clearTimeout(handover);
+      waiting.setState(false);
+      resolve();
+      return new Promise<never>(() => undefined);
+    });
+    const handover = setTimeout(() => waiting.setState(true), HANDOVER_MS);
+    request.catch(reject).finally(() => clearTimeout(handover));
   });
-  const handover = setTimeout(() => waiting.setState(true), HANDOVER_MS);
-  request.catch(reject).finally(() => clearTimeout(handover));
-});
+}
 
 export const tabOwnership: TabOwnership = {
-  owned,
+  claim,
   waiting,
   takeOver: () => channel.postMessage('take over'),
 };

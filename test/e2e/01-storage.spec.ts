@@ -30,3 +30,43 @@ test('"Use here" moves the library to the tab that asked for it', async ({ app, 
   await expect(app.text('Amber Static')).toBeVisible();
   await expect(third.text('Open in another tab')).toBeVisible();
 });
+
+test('a store that cannot be opened is explained, and Retry finds it whole', async ({ app }) => {
+  await app.start({ records });
+  await app.page.addInitScript(() => {
+    if (sessionStorage.refused) return;
+    sessionStorage.refused = true;
+    navigator.storage.getDirectory = () =>
+      Promise.reject(new DOMException('Storage is blocked', 'SecurityError'));
+  });
+  await app.page.reload();
+  await expect(app.text('Your library could not be opened')).toBeVisible();
+  await app.expectAccessible();
+
+  await app.text('Retry').click();
+  await expect(app.text('Amber Static')).toBeVisible();
+});
+
+test("saving works after a launch that found SQLite's files all in use", async ({
+  app,
+  page,
+  consoleGuard,
+}) => {
+  // SQLite's word for taking a new, empty file into its pool.
+  consoleGuard.allow(/bad digest/);
+  await app.start();
+  await page.goto('/health');
+  await expect(() =>
+    page.evaluate(async () => {
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      for (const file of (await Array.fromAsync(pool.values())) as FileSystemFileHandle[]) {
+        if ((await file.getFile()).size <= 4096) await pool.removeEntry(file.name);
+      }
+    }),
+  ).toPass();
+
+  await page.goto('/');
+  await app.seed({ records });
+  await page.goto('/library');
+  await expect(app.text('Amber Static')).toBeVisible();
+});

@@ -1,8 +1,11 @@
 import { TextDecoder } from 'node:util';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 configure({ asyncUtilTimeout: 15_000 });
+// Queries settle on timers of their own, outside anything that a test awaits.
+notifyManager.setNotifyFunction(act);
 
 // The app's entry installs a decoder that knows every encoding, as Node's does.
 Object.assign(globalThis, { TextDecoder });
