@@ -1,12 +1,10 @@
-const { join } = require('node:path');
 const { version } = require('./package.json');
 
 const APP_ID = process.env.APP_ID ?? 'app.blendline';
 const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 const GROUND = { dark: '#090a11', light: '#f3f6fb' };
 
-// Whole paths, since the dev entry uses this config from its own folder.
-const image = (name) => join(__dirname, 'assets', `${name}.png`);
+const image = (name) => `./assets/${name}.png`;
 const splash = (scheme) => ({ image: image(`splash-${scheme}`), backgroundColor: GROUND[scheme] });
 
 module.exports = {
