@@ -25,7 +25,7 @@ function follower(
 ): Track | undefined {
   for (let tries = 0; tries < TRIES; tries++) {
     const to = random.pick(pool);
-    const { withinTolerance, relation } = fitBetween(from, to, DEFAULT_TOLERANCE);
+    const { withinTolerance, relation = 'clash' } = fitBetween(from, to, DEFAULT_TOLERANCE);
     const suits = withinTolerance && (relation !== 'clash' || random.chance(0.06));
     if (suits && !used.includes(to)) return to;
   }
