@@ -29,6 +29,6 @@ test('a track deleted forever keeps its name in a playlist', async ({ app, page 
 
   await page.goto(`/library/playlist/${playlist.id}`);
   await expect(page.getByTestId('playlist-row')).toContainText(
-    /Halogen.*Orla Finch.*Deleted forever/,
+    /Halogen.*Orla Finch.*Not in library/,
   );
 });

@@ -14,7 +14,7 @@ export function RestoreTrack({ trackRef }: { trackRef: TrackRef }): ReactNode {
   if (state === 'gone') {
     return (
       <Text variant="caption" color="faint">
-        {t('common.deletedForever')}
+        {t('common.notInLibrary')}
       </Text>
     );
   }
