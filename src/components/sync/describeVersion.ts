@@ -27,7 +27,7 @@ export function nameOf(library: Library, version: Change): string {
     return `${titleOf(library, fromTrackId)} → ${titleOf(library, toTrackId)}`;
   }
   if (trackId) return titleOf(library, trackId);
-  return title ?? name ?? (startedAt ? formatDate(startedAt) : t('common.notInLibrary'));
+  return title ?? name ?? (startedAt ? formatDate(startedAt) : t('common.deletedForever'));
 }
 
 /** A list's length, and its tracks from where it first parts from the other. */

@@ -38,6 +38,7 @@ export const common = {
   energyOf: 'Energy {{energy}}',
   energyCurve: 'Energy by track: {{levels}}',
   unknownTrack: 'Unknown track',
+  deletedForever: 'Deleted forever',
   notInLibrary: 'Not in library',
   key: { minor: '{{tonic}} minor', major: '{{tonic}} major' },
   relation: { same: 'Same', adjacent: '±1', relative: 'Relative', clash: 'Clash' },
