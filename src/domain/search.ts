@@ -58,6 +58,9 @@ function conditionsOf(library: Library, filters: TrackFilters): Condition[] {
   return conditions;
 }
 
+/** The snapshot as of the last change that a search can see, so that a Play repeats none. */
+export const searchableLibrary = derived<Library>(['track', 'genre'], (library) => library);
+
 export function searchTracks(library: Library, query: TrackQuery): readonly Track[] {
   const { text = '', filters = {}, sort = { by: 'title' } } = query;
   return conditionsOf(library, filters).reduce(

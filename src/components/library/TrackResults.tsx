@@ -4,15 +4,15 @@ import { TrackRow } from '@/components/music';
 import { TrackList } from '@/components/track/TrackList';
 import { useDeleteTrack } from '@/components/track/useDeleteTrack';
 import { Button, EmptyState } from '@/components/ui';
-import { searchTracks } from '@/domain/search';
+import { searchableLibrary, searchTracks } from '@/domain/search';
 import { t } from '@/i18n';
 import { useFilters } from '@/state/filters';
-import { useLibrary } from '@/state/notebook';
+import { useFromLibrary } from '@/state/notebook';
 import { size, space } from '@/theme';
 import type { SegmentListProps } from './segments';
 
 export function TrackResults({ selectedId, onOpen }: SegmentListProps): ReactNode {
-  const library = useLibrary();
+  const library = useFromLibrary(searchableLibrary);
   const { text, filters, sort, showOnly } = useFilters((state) => state);
   const deleteTrack = useDeleteTrack();
   const query = { text, filters, sort };
