@@ -20,6 +20,7 @@ export interface Moment {
 
 /** A track that could be played next. */
 export interface Suggestion extends Candidate {
+  fromId: string;
   /** The saved match that leads to it. */
   transition: Transition | undefined;
   nights: number;
@@ -33,6 +34,7 @@ export type Suggestions = Record<'matches' | 'playedAfter' | 'discovered', Sugge
 export function suggest({ library, playing, played, tolerance }: Moment, track: Track): Suggestion {
   const ownMatches = matchIndex(library).outgoing.get(track.id) ?? [];
   return {
+    fromId: playing.id,
     track,
     fit: fitBetween(playing, track, tolerance),
     transition: findMatch(library, playing.id, track.id)?.transition,

@@ -10,7 +10,9 @@ import { SuggestionRow } from './SuggestionRow';
 import { usePlay } from './usePlay';
 import { useSaveMatch } from './useSaveMatch';
 
-const AT_FIRST = { limit: 20, unfolded: false };
+const DISCOVERED_AT_FIRST = 20;
+// About one row. Whatever is drawn beyond the screen is drawn again at every Play.
+const DRAWN_AHEAD = 80;
 
 interface SuggestionListProps {
   moment: Moment;
@@ -21,18 +23,19 @@ interface SuggestionListProps {
 
 export function SuggestionList({ moment, canSave, header }: SuggestionListProps): ReactNode {
   const list = useRef<LegendListRef>(null);
+  const scrolled = useRef(false);
   const play = usePlay();
   const saveMatch = useSaveMatch();
   const openTrack = useOpenTrack();
   const { anyKey = false, playlistId } = useDiscoveryChoice();
   const playingId = moment.playing.id;
-  const [shown, setShown] = useState({ playingId, ...AT_FIRST });
-  const { limit, unfolded } = shown.playingId === playingId ? shown : AT_FIRST;
+  const [unfoldedFor, unfold] = useState<string>();
+  const [extent, setExtent] = useState({ playingId, limit: DISCOVERED_AT_FIRST });
+  const limit = extent.playingId === playingId ? extent.limit : DISCOVERED_AT_FIRST;
   const found = suggestions(moment, { anyKey, playlistId, limit });
 
   useLayoutEffect(() => {
-    if (!list.current?.getState().scroll) return;
-    void list.current.scrollToOffset({ offset: 0, animated: false });
+    if (scrolled.current) void list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [playingId]);
 
   function renderItem({ item }: { item: SuggestionItem }): ReactNode {
@@ -46,7 +49,7 @@ export function SuggestionList({ moment, canSave, header }: SuggestionListProps)
           <Button
             variant="plain"
             label={t('mix.showAll', { count: item.count })}
-            onPress={() => setShown({ playingId, limit, unfolded: true })}
+            onPress={() => unfold(item.playingId)}
           />
         );
       case 'remark':
@@ -63,7 +66,7 @@ export function SuggestionList({ moment, canSave, header }: SuggestionListProps)
               suggestion={item.suggestion}
               onOpen={openTrack}
               onPlay={play}
-              onSave={canSave ? (trackId) => saveMatch(playingId, trackId) : undefined}
+              onSave={canSave ? saveMatch : undefined}
             />
             <Divider />
           </>
@@ -74,14 +77,18 @@ export function SuggestionList({ moment, canSave, header }: SuggestionListProps)
   return (
     <List
       ref={list}
-      data={suggestionItems(moment, found, { anyKey, unfolded })}
+      data={suggestionItems(moment, found, { anyKey, unfolded: unfoldedFor === playingId })}
       // By place, so that a Play redraws the rows in view and mounts few.
       keyExtractor={(_, index) => String(index)}
       ListHeaderComponent={header}
-      estimatedItemSize={72}
+      estimatedItemSize={56}
+      drawDistance={DRAWN_AHEAD}
       renderItem={renderItem}
+      onScroll={({ nativeEvent }) => {
+        scrolled.current = nativeEvent.contentOffset.y > 0;
+      }}
       onEndReached={() => {
-        if (found.discovered.length === limit) setShown({ playingId, limit: 2 * limit, unfolded });
+        if (found.discovered.length === limit) setExtent({ playingId, limit: 2 * limit });
       }}
     />
   );

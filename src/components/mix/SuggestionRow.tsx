@@ -16,12 +16,12 @@ interface SuggestionRowProps {
   onOpen(trackId: string): void;
   onPlay(trackId: string): void;
   /** Offered unless the track is a match already. */
-  onSave?(trackId: string): void;
+  onSave?(fromId: string, toId: string): void;
 }
 
 export function SuggestionRow(props: SuggestionRowProps): ReactNode {
   const { suggestion, testID, onOpen, onPlay, onSave } = props;
-  const { track, fit, transition, nights, onward, playedAt } = suggestion;
+  const { fromId, track, fit, transition, nights, onward, playedAt } = suggestion;
   const greyed = playedAt !== undefined;
   const proven = transition !== undefined && !greyed;
   const ink = greyed ? 'faint' : 'text';
@@ -33,7 +33,7 @@ export function SuggestionRow(props: SuggestionRowProps): ReactNode {
       trailing={
         <>
           {onSave && !transition && (
-            <SaveMatchButton name={track.title} onPress={() => onSave(track.id)} />
+            <SaveMatchButton name={track.title} onPress={() => onSave(fromId, track.id)} />
           )}
           <PlayButton track={track} bright={proven} onPlay={onPlay} />
         </>

@@ -5,7 +5,7 @@ export type SuggestionItem =
   | { kind: 'label'; title: string; aside: string | number }
   | { kind: 'remark'; text: string }
   | { kind: 'chips' }
-  | { kind: 'more'; count: number }
+  | { kind: 'more'; count: number; playingId: string }
   | { kind: 'row'; testID: string; suggestion: Suggestion };
 
 // Years of history must not push Discovered out of reach.
@@ -27,6 +27,7 @@ export function suggestionItems(
   { matches, playedAfter, discovered }: Suggestions,
   { anyKey, unfolded }: { anyKey: boolean; unfolded: boolean },
 ): SuggestionItem[] {
+  const playingId = moment.playing.id;
   const folded = !unfolded && playedAfter.length > PLAYED_AFTER_AT_FIRST + 1;
   const label = (title: string, aside: string | number): SuggestionItem => ({
     kind: 'label',
@@ -38,7 +39,7 @@ export function suggestionItems(
     ...rows(matches, 'match', () => t('mix.matches.none')),
     ...(playedAfter.length > 0 ? [label(t('mix.playedAfter'), playedAfter.length)] : []),
     ...rows(folded ? playedAfter.slice(0, PLAYED_AFTER_AT_FIRST) : playedAfter, 'played-after'),
-    ...(folded ? [{ kind: 'more', count: playedAfter.length } as const] : []),
+    ...(folded ? [{ kind: 'more', count: playedAfter.length, playingId } as const] : []),
     label(t('mix.discovered.title'), t('mix.discovered.within', { tolerance: moment.tolerance })),
     { kind: 'chips' },
     ...rows(discovered, 'discovered', () => whyNothingFits(moment, anyKey)),
