@@ -4,6 +4,8 @@ import { findMatch, matchIndex } from '@/domain/matches';
 import { findLiveTrack, liveTracks } from '@/domain/tracks';
 import { saveMatch } from '@/services/matches';
 import { mergeTracks, NotesTooLongError } from '@/services/mergeTracks';
+import { editTrack } from '@/services/tracks';
+import { collectionFile, importFiles, listed } from '../../support/importing';
 import { testNotebook } from '../../support/notebook';
 import { aTrack, libraryOf, STAMP } from '../../support/records';
 
@@ -80,6 +82,18 @@ describe('merging', () => {
       sourceKey: 'a',
       mergedKeys: ['b', 'c'],
     });
+  });
+
+  it('finds the survivor when either file is imported again, even once it is retitled', async () => {
+    const { notebook, library } = await notebookWith([]);
+    const titles = ['Halogen', 'Halogen (copy)'];
+    await importFiles(notebook, [collectionFile(titles)]);
+    await mergeTracks(notebook, [liveTracks(library()).map((track) => track.id)]);
+    await editTrack(notebook, liveTracks(library())[0].id, { title: 'Retitled' });
+
+    await importFiles(notebook, [collectionFile(titles, { A: [0], B: [1] })]);
+    expect(liveTracks(library())).toHaveLength(1);
+    expect(listed(notebook, 'playlist')).toEqual(['A: Retitled', 'B: Retitled']);
   });
 
   it('makes one match of two, with the better priority and both notes', async () => {
