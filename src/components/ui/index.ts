@@ -40,3 +40,4 @@ export { ToastHost } from './ToastHost';
 export { TopBar } from './TopBar';
 export { Touchable } from './Touchable';
 export { attempt, useAction } from './useAction';
+export { useOpenTab } from './useOpenTab';

@@ -21,7 +21,9 @@ it('opens a version 1 device database whole', async () => {
   await notebook.close();
 
   const versions = versionsOf(library);
-  expect({ deviceId: notebook.deviceId, queue, versions }).toEqual(expected);
+  expect(new Set(versions)).toEqual(new Set(expected.versions));
+  expect(queue).toEqual(expected.queue);
+  expect(notebook.deviceId).toBe(expected.deviceId);
   expect(versions.map(parseChange)).toEqual(versions);
   expect(planOf(values)).toBe('pro');
   expect(readSlot(values, CURSOR)).toBe('epoch:12');

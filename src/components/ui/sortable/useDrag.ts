@@ -52,7 +52,8 @@ export function useDrag(
     const state = list.current?.getState();
     const held = pointer.current;
     if (!state || !held) return;
-    const rowTop = held.startTop + distance;
+    const lowest = state.scrollLength - held.rowHeight;
+    const rowTop = Math.max(0, Math.min(lowest, held.startTop + distance));
     const to = rowAt(state, state.scroll - headerHeight + rowTop + held.rowHeight / 2, held);
     pointer.current = { ...held, distance, to };
     top.setValue(rowTop);
