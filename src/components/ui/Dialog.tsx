@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { radius, size, space, useColors, useIsWide } from '@/theme';
 import { Column, Row } from './Box';
@@ -10,6 +10,9 @@ import { Overlay } from './Overlay';
 import { Scroll } from './Scroll';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+
+// A phone on its side, where a box needs all the height that the keyboard leaves.
+const LOW_WINDOW = 480;
 
 export interface DialogProps {
   visible?: boolean;
@@ -34,59 +37,63 @@ export function Dialog(props: DialogProps): ReactNode {
   const { visible = true, title, onClose, actions, tall, flush, sticky, children } = props;
   const colors = useColors();
   const wide = useIsWide();
+  const low = useWindowDimensions().height < LOW_WINDOW;
   const inView = useIsFocused();
   if (!visible || !inView) return null;
 
   const surface = { backgroundColor: colors.ground, borderColor: colors.line };
   return (
     <Overlay label={title} onClose={onClose}>
-      <SafeAreaProvider style={{ backgroundColor: colors.scrim }}>
+      <SafeAreaView edges={wide ? undefined : []} style={[styles.stage, wide && styles.centred]}>
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => !sticky}
           onResponderRelease={() => onClose()}
         />
-        <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.centred]}>
-          <SafeAreaView
-            edges={wide ? [] : ['bottom', 'left', 'right']}
-            onAccessibilityEscape={onClose}
-            style={[surface, wide ? styles.box : styles.sheet, tall && styles.tall]}
-          >
-            <Row gap="sm" style={styles.title}>
-              <Column fill>
-                <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
-                  {title}
-                </Text>
-              </Column>
-              <IconButton
-                icon="close"
-                color="secondary"
-                label={t('common.close')}
-                onPress={onClose}
-              />
+        <SafeAreaView
+          edges={wide ? [] : ['bottom', 'left', 'right']}
+          onAccessibilityEscape={onClose}
+          style={[
+            surface,
+            wide ? styles.box : styles.sheet,
+            tall && styles.fill,
+            wide && low && styles.low,
+          ]}
+        >
+          <Row gap="sm" style={styles.title}>
+            <Column fill>
+              <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+                {title}
+              </Text>
+            </Column>
+            <IconButton
+              icon="close"
+              color="secondary"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Row>
+          {tall ? (
+            <Column fill>{children}</Column>
+          ) : (
+            <Scroll form={!flush} contentContainerStyle={styles.content}>
+              {children}
+            </Scroll>
+          )}
+          {actions && (
+            <Row wrap gap="sm" justify="flex-end" padX="lg" padY="md">
+              {actions}
             </Row>
-            {tall ? (
-              <Column fill>{children}</Column>
-            ) : (
-              <Scroll form={!flush} contentContainerStyle={styles.content}>
-                {children}
-              </Scroll>
-            )}
-            {actions && (
-              <Row wrap gap="sm" justify="flex-end" padX="lg" padY="md">
-                {actions}
-              </Row>
-            )}
-          </SafeAreaView>
-        </KeyboardAvoidingView>
-        <ToastHost atTop />
-      </SafeAreaProvider>
+          )}
+        </SafeAreaView>
+      </SafeAreaView>
+      <ToastHost inDialog />
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  stage: { flex: 1, justifyContent: 'flex-end' },
   centred: { justifyContent: 'center', alignItems: 'center' },
   sheet: {
     maxHeight: '88%',
@@ -101,7 +108,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     overflow: 'hidden',
   },
-  tall: { flex: 1 },
+  low: { maxHeight: '100%' },
+  fill: { flex: 1 },
   title: { padding: space.sm, paddingLeft: space.lg },
   content: { paddingBottom: space.md },
 });

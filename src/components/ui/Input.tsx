@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { font, radius, size, space, useColors, useScheme } from '@/theme';
 
 export interface InputProps extends TextInputProps {
@@ -7,6 +7,17 @@ export interface InputProps extends TextInputProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
+}
+
+function phoneProps({ autoFocus, inputMode, multiline }: InputProps): TextInputProps {
+  return {
+    // A screen that is being presented has no window yet, and only the native view can wait for it.
+    autoFocus,
+    // An iPhone's number pads have no key that closes them, unless one is asked for.
+    ...((inputMode === 'decimal' || inputMode === 'numeric') && { enterKeyHint: 'done' }),
+    // iOS brings a field out from under the keyboard only if the field does not scroll itself.
+    ...(multiline && { scrollEnabled: false }),
+  };
 }
 
 /** The outlined box that `TextField` and `SearchField` share. */
@@ -42,6 +53,7 @@ export function Input(props: InputProps): ReactNode {
           onBlur?.(event);
         }}
         style={[styles.input, rest.multiline && styles.multiline, { color: colors.text }, style]}
+        {...(Platform.OS !== 'web' && phoneProps(props))}
         {...rest}
       />
       {trailing}

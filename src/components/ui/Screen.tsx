@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { size, space, useColors, type ColorName } from '@/theme';
 import { DocumentTitle } from './DocumentTitle';
+import { ScreenOffset } from './PageSheet';
 
 interface ScreenProps {
   /** The browser tab's title. */
@@ -19,6 +20,7 @@ export function Screen({ title, background = 'ground', narrow, children }: Scree
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={use(ScreenOffset)}
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
       <DocumentTitle title={title} />

@@ -9,16 +9,18 @@ import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { addToastHost, dismissToast, useToasts } from './toast';
+import { useKeyboardShown } from './useKeyboardShown';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 9000;
 // Above the tabs, and above the live bar or the booth's search field.
 const CLEARANCE = 132;
 
-export function ToastHost({ atTop }: { atTop?: boolean }): ReactNode {
+export function ToastHost({ inDialog }: { inDialog?: boolean }): ReactNode {
   const id = useId();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const atTop = useKeyboardShown() || inDialog;
   const centred = useIsWide() || atTop;
   const toast = useToasts((state) => (state.hosts.at(-1) === id ? state.toast : undefined));
 
@@ -61,8 +63,8 @@ export function ToastHost({ atTop }: { atTop?: boolean }): ReactNode {
     </View>
   );
 
-  // On iOS a modal screen would otherwise cover it.
-  if (Platform.OS !== 'ios') return layer;
+  // On iOS a modal screen would otherwise cover it. VoiceOver cannot leave a dialog's layer.
+  if (Platform.OS !== 'ios' || inDialog) return layer;
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
       {layer}
