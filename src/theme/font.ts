@@ -19,26 +19,31 @@ export const fontFamily = {
   bold: `SpaceGrotesk_700Bold${FALLBACK}`,
 };
 
-function preset(
-  weight: keyof typeof fontFamily,
-  size: number,
-  lineHeight: number,
-  letterSpacing = 0,
-): TextStyle {
-  return {
+// As in the systems' own apps, text that is large already grows less than the rest.
+const DISPLAY_MAX_SCALE = 1.4;
+
+const presetsAt =
+  (scale: number) =>
+  (weight: keyof typeof fontFamily, size: number, line: number, letterSpacing = 0): TextStyle => ({
     fontFamily: fontFamily[weight],
-    fontSize: size * TEXT_SCALE,
-    lineHeight: lineHeight * TEXT_SCALE,
+    fontSize: size * scale,
+    lineHeight: line * scale,
     letterSpacing,
     fontVariant: ['tabular-nums'],
-  };
-}
+  });
+
+const preset = presetsAt(TEXT_SCALE);
+const display = presetsAt(Math.min(TEXT_SCALE, DISPLAY_MAX_SCALE));
+
+const DISPLAY_FONTS = {
+  ghost: display('bold', 52, 60, -2),
+  hero: display('bold', 30, 36, -0.6),
+  title: display('bold', 26, 32, -0.5),
+  figure: display('bold', 22, 28, -0.4),
+};
 
 export const font = StyleSheet.create({
-  ghost: preset('bold', 52, 60, -2),
-  hero: preset('bold', 30, 36, -0.6),
-  title: preset('bold', 26, 32, -0.5),
-  figure: preset('bold', 22, 28, -0.4),
+  ...DISPLAY_FONTS,
   heading: preset('semiBold', 18, 24, -0.2),
   row: preset('semiBold', 16, 22, -0.1),
   large: preset('regular', 16, 22),
@@ -50,6 +55,10 @@ export const font = StyleSheet.create({
 });
 
 export type FontName = keyof typeof font;
+
+export function maxScaleOf(name: FontName): number | undefined {
+  return name in DISPLAY_FONTS ? DISPLAY_MAX_SCALE : undefined;
+}
 
 /** How much larger than its preset the user has text drawn. */
 export function useFontScale(): number {

@@ -1,5 +1,6 @@
+import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { usePreferences } from '@/state/preferences';
 import { PALETTES, type Palette, type Scheme } from './colors';
 
@@ -10,12 +11,16 @@ function currentScheme(): Scheme {
 }
 
 // Every piece of text reads this, so one store listens to the system for all of them.
-export const useScheme = create<Scheme>((set) => {
+const scheme = createStore<Scheme>((set) => {
   const refresh = (): void => set(currentScheme(), true);
   Appearance.addChangeListener(refresh);
   usePreferences.subscribe(refresh);
   return currentScheme();
 });
+
+export function useScheme(): Scheme {
+  return useSyncExternalStore(scheme.subscribe, scheme.getState);
+}
 
 export function useColors(): Palette {
   return PALETTES[useScheme()];

@@ -37,7 +37,7 @@ test('a playlist is made, filled, reordered, trimmed and renamed', async ({ app,
   await button(app, 'Move to the top').click();
   await expectOrder(app, ['Amber', 'Copper', 'Basement']);
 
-  await button(app, 'Remove tracks').click();
+  await button(app, 'Edit').click();
   await button(app, 'Remove Copper').click();
   await expect(app.text('2 tracks')).toBeVisible();
   await button(app, 'Undo').click();

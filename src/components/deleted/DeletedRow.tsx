@@ -19,10 +19,9 @@ export function DeletedRow({ item, onErase }: DeletedRowProps): ReactNode {
   return (
     <ListRow
       testID="deleted-row"
-      title={name}
+      title={joinFacts(name, item.entity === 'track' && item.payload.artist)}
       subtitle={joinFacts(
         t(`deleted.kind.${item.entity}`),
-        item.entity === 'track' && item.payload.artist,
         t('deleted.daysLeft', { count: daysLeft(item, notebook.now()) }),
       )}
       trailing={

@@ -78,7 +78,7 @@ export function PlaylistTracks({ playlist, onAdd }: PlaylistTracksProps): ReactN
             <Button variant="tonal" icon="add" label={t('playlist.addTracks')} onPress={onAdd} />
             <Button
               variant="plain"
-              label={removing ? t('common.done') : t('playlist.removeTracks')}
+              label={removing ? t('common.done') : t('common.edit')}
               onPress={() => setRemoving(!removing)}
             />
           </Row>

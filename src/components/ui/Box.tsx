@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
-import { space, type SpaceName } from '@/theme';
+import { space, stylesFor, type SpaceName } from '@/theme';
 
 export interface BoxProps extends ViewProps {
   gap?: SpaceName;
@@ -12,16 +12,21 @@ export interface BoxProps extends ViewProps {
   fill?: boolean;
 }
 
+const GAPS = stylesFor(space, (gap) => ({ gap }));
+const SIDE_PADDINGS = stylesFor(space, (paddingHorizontal) => ({ paddingHorizontal }));
+const END_PADDINGS = stylesFor(space, (paddingVertical) => ({ paddingVertical }));
+
 export function Column(props: BoxProps): ReactNode {
   const { gap, padX, padY, align, justify, fill, style, ...rest } = props;
-  const layout = {
-    gap: gap && space[gap],
-    paddingHorizontal: padX && space[padX],
-    paddingVertical: padY && space[padY],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return <View style={[layout, fill && styles.fill, style]} {...rest} />;
+  const layout = [
+    gap && GAPS[gap],
+    padX && SIDE_PADDINGS[padX],
+    padY && END_PADDINGS[padY],
+    (align ?? justify) && { alignItems: align, justifyContent: justify },
+    fill && styles.fill,
+    style,
+  ];
+  return <View style={layout} {...rest} />;
 }
 
 export function Row({ wrap, style, ...rest }: BoxProps & { wrap?: boolean }): ReactNode {

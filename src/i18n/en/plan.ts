@@ -3,7 +3,7 @@ export const plan = {
   free: 'Free plan',
   pro: 'Blendline Pro',
   upgrade: 'Upgrade',
-  freeHint: 'Every feature, within these limits',
+  freeHint: 'Every feature',
   proHint: 'No limits and no ads',
   paidUntil: 'Current period ends {{date}}',
   kind: { track: 'Tracks', transition: 'Matches', playlist: 'Playlists' },

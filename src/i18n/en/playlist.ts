@@ -11,7 +11,6 @@ export const playlist = {
   addTo: 'Add to playlist',
   added: 'Added to “{{name}}”',
   alreadyAdded: 'Added',
-  removeTracks: 'Remove tracks',
   removeNamed: 'Remove {{name}}',
   removed: 'Removed “{{name}}”',
   none: {

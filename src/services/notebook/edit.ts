@@ -2,6 +2,7 @@ import type { LocalValues } from '@/database/localValues';
 import { EARLIEST_STAMP, tombstoneOf, type Change, type Upsert } from '@/domain/changes';
 import { findVersion, type Library } from '@/domain/library';
 import {
+  ENTITIES,
   RECORD_SCHEMAS,
   tombstoneSchema,
   type Entity,
@@ -52,6 +53,8 @@ export interface EditOutcome<T> {
   values: LocalValues;
 }
 
+type Changes = Record<Entity, Map<string, Change>>;
+
 function withoutBlanks<R extends object>(record: R): R {
   const filled: Partial<R> = {};
   for (const field in record) {
@@ -65,11 +68,11 @@ export async function runEdit<T>(
   work: (edit: Edit) => T | Promise<T>,
 ): Promise<EditOutcome<T>> {
   const { library, now, deviceId, ownerId, bulk, newId } = context;
-  const changes = new Map<string, Change>();
+  const changes = Object.fromEntries(ENTITIES.map((entity) => [entity, new Map()])) as Changes;
   const values: Record<string, unknown> = {};
 
   const current = (entity: Entity, id: string): Change | undefined =>
-    changes.get(entity + id) ?? findVersion(library, entity, id);
+    changes[entity].get(id) ?? findVersion(library, entity, id);
 
   function existing(entity: Entity, id: string): Upsert {
     const version = current(entity, id);
@@ -88,7 +91,7 @@ export async function runEdit<T>(
   function put<E extends Entity>(entity: E, id: string, fields: object): Records[E] {
     const stamped = { ...fields, id, ownerId, updatedAt: nextStamp(entity, id), deviceId };
     const payload = withoutBlanks(RECORD_SCHEMAS[entity].parse(stamped));
-    changes.set(entity + id, { entity, op: 'upsert', payload } as Change);
+    changes[entity].set(id, { entity, op: 'upsert', payload } as Change);
     return payload;
   }
 
@@ -101,18 +104,18 @@ export async function runEdit<T>(
     erase(entity, id, options) {
       const tombstone = tombstoneOf(existing(entity, id), options?.keepName ?? false);
       const payload = { ...tombstone.payload, updatedAt: nextStamp(entity, id), deviceId };
-      changes.set(entity + id, { ...tombstone, payload });
+      changes[entity].set(id, { ...tombstone, payload });
     },
     restore(entity, op, version) {
       const schema = op === 'upsert' ? RECORD_SCHEMAS[entity] : tombstoneSchema;
       const updatedAt = version.updatedAt < now ? version.updatedAt : now;
       const payload = withoutBlanks(schema.parse({ ...version, ownerId, updatedAt, deviceId }));
-      changes.set(entity + payload.id, { entity, op, payload } as Change);
+      changes[entity].set(payload.id, { entity, op, payload } as Change);
     },
     get: (slot) => readSlot({ ...context.values, ...values }, slot),
     set(slot, value) {
       values[slot.key] = slot.schema.optional().parse(value);
     },
   });
-  return { result, changes: Array.from(changes.values()), values };
+  return { result, changes: ENTITIES.flatMap((entity) => [...changes[entity].values()]), values };
 }
