@@ -16,7 +16,7 @@ import { MonthsSection } from './MonthsSection';
 import { NoPlaysYet } from './NoPlaysYet';
 import { RankingSection } from './RankingSection';
 import { TempoSection } from './TempoSection';
-import { useLibraryInView } from './useLibraryInView';
+import { useLibraryInView } from '@/state/useLibraryInView';
 
 export function InsightsScreen(): ReactNode {
   const library = useLibraryInView();

@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import { formatLength, joinFacts } from '@/i18n/format';
 import { formatMonth } from './figures';
 import { RankedListScreen } from './RankedListScreen';
-import { useLibraryInView } from './useLibraryInView';
+import { useLibraryInView } from '@/state/useLibraryInView';
 
 export function MonthScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

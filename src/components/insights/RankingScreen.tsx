@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { t } from '@/i18n';
 import { RankedListScreen } from './RankedListScreen';
 import { RANKINGS, type RankingName } from './rankings';
-import { useLibraryInView } from './useLibraryInView';
+import { useLibraryInView } from '@/state/useLibraryInView';
 
 export function RankingScreen({ name }: { name: RankingName }): ReactNode {
   const library = useLibraryInView();

@@ -7,12 +7,12 @@ import { Button, EmptyState } from '@/components/ui';
 import { searchableLibrary, searchTracks } from '@/domain/search';
 import { t } from '@/i18n';
 import { useFilters } from '@/state/filters';
-import { useFromLibrary } from '@/state/notebook';
+import { useLibraryInView } from '@/state/useLibraryInView';
 import { size, space } from '@/theme';
 import type { SegmentListProps } from './segments';
 
 export function TrackResults({ selectedId, onOpen }: SegmentListProps): ReactNode {
-  const library = useFromLibrary(searchableLibrary);
+  const library = searchableLibrary(useLibraryInView());
   const { text, filters, sort, showOnly } = useFilters((state) => state);
   const deleteTrack = useDeleteTrack();
   const query = { text, filters, sort };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column, Divider } from '@/components/ui';
 import { liveTracks } from '@/domain/tracks';
-import { useFromLibrary } from '@/state/notebook';
+import { useLibraryInView } from '@/state/useLibraryInView';
 import { AddTracksButton } from './AddTracksButton';
 import { FilterChips } from './FilterChips';
 import { LibrarySearch } from './LibrarySearch';
@@ -10,7 +10,7 @@ import type { SegmentListProps } from './segments';
 import { TrackResults } from './TrackResults';
 
 export function TracksSegment(props: SegmentListProps): ReactNode {
-  const hasTracks = useFromLibrary((library) => liveTracks(library).length > 0);
+  const hasTracks = liveTracks(useLibraryInView()).length > 0;
   return (
     <Column fill>
       {/* Before the list, or the Tab key would have to pass every track to reach it. */}
