@@ -86,7 +86,10 @@ export async function linkFiles(picked: readonly Contents[], context: LinkContex
   const files = [...picked].sort(
     (a, b) => Number(b.ownFormat) - Number(a.ownFormat) || b.tracks.length - a.tracks.length,
   );
-  const items = files.flatMap((file) => file.tracks);
+  // Samples start unticked, so they go last, where they cannot decide what another row is.
+  const items = files
+    .flatMap((file) => file.tracks)
+    .sort((a, b) => Number(!!a.factorySample) - Number(!!b.factorySample));
   const tracks = await linkTracks(items, context);
   const listsByFile = files.map((file) => file.lists);
   const ownFiles = files.filter((file) => file.ownFormat);

@@ -4,9 +4,11 @@ import type { Track } from '@/domain/records';
 import { cleanText } from '@/domain/text';
 import { liveTracks, resolveTrackId, trackIdentity } from '@/domain/tracks';
 import { forEachPaced, type Pacer } from '@/formats/pacer';
+import { stage } from '@/formats/stage';
 import type { Corrections } from './choices';
 import type { TrackItem, TrackPlace } from './contents';
 import { isFreeId, isPlaceholder } from './restoring';
+import { createCompleter } from './samePath';
 
 /** Tracks of one name whose lengths differ by more than this are taken for different versions. */
 const SAME_LENGTH_SECONDS = 30;
@@ -20,7 +22,9 @@ export interface Target {
 
 export interface TrackLink {
   item: TrackItem;
-  /** The item with the user's edits. */
+  /** The item with what other rows of its path add. */
+  unedited: TrackItem;
+  /** The same, or the user's edit of it. */
   track: TrackItem;
   target: Target;
   /** A track with the same title and artist. Both are kept when it is not the target. */
@@ -45,18 +49,18 @@ export function nameKey({ title = '', artist }: { title?: string; artist?: strin
   return cleanText(`name:${trackIdentity({ title, artist })}`);
 }
 
-// Where tracks share a key, the one with the stronger claim to it is found first.
-const KEYS_BY_STRENGTH: ((track: Track) => (string | undefined)[])[] = [
-  ({ id, location }) => [id, location],
-  ({ sourceKey, mergedKeys = [] }) => [sourceKey, ...mergedKeys],
-  (track) => [nameKey(track)],
-];
-
-function sameVersion(twins: readonly Target[], seconds: number | undefined): Target | undefined {
-  if (seconds === undefined) return twins[0];
+/**
+ * The track that this row made, else one as long as it, else the first that fits. It is never the
+ * closest: a track that a later row adds would then draw this row to itself at the next import.
+ */
+function sameVersion(twins: readonly Target[], name: string, seconds?: number): Target | undefined {
+  const asLong = twins.filter((twin) => twin.durationSeconds === seconds);
+  const made = asLong.find(({ stored }) => stored?.sourceKey === name);
+  if (seconds === undefined) return made ?? twins[0];
   const gap = (twin: Target): number => Math.abs((twin.durationSeconds ?? seconds) - seconds);
   return (
-    twins.find((twin) => twin.durationSeconds === seconds) ??
+    made ??
+    asLong[0] ??
     twins.find((twin) => gap(twin) <= SAME_LENGTH_SECONDS) ??
     twins.find((twin) => twin.stored?.mergedKeys !== undefined)
   );
@@ -87,6 +91,7 @@ export async function linkTracks(
 ): Promise<TrackLinks> {
   const { library, corrections, pace } = context;
   const idFor = createIdSource(context);
+  const complete = await createCompleter(items, stage(pace, 0, 0));
   const targets = new Map<string | undefined, Target[]>();
   const exported = new Set<Target>();
   const rows = new Map<TrackPlace, TrackLink>();
@@ -100,8 +105,11 @@ export async function linkTracks(
     }
   }
 
-  const findById = (id: string): Target | undefined =>
-    (targets.get(resolveTrackId(library, id)) ?? targets.get(id))?.[0];
+  function findById(exportedId: string): Target | undefined {
+    const id = resolveTrackId(library, exportedId);
+    const found = targets.get(id) ?? targets.get(exportedId);
+    return found?.find((target) => target.id === id) ?? found?.[0];
+  }
 
   // Two tracks that were apart in a Blendline library stay apart, however alike they are.
   function findAll(key: string | undefined, item: TrackItem): Target[] {
@@ -109,44 +117,43 @@ export async function linkTracks(
     return item.id === undefined ? found : found.filter((target) => !exported.has(target));
   }
 
-  function link(item: TrackItem, track: TrackItem): TrackLink {
+  function link(item: TrackItem, track: TrackItem): Pick<TrackLink, 'target' | 'twin'> {
     const known = (item.id && findById(item.id)) || findAll(item.location, item)[0];
-    if (known) return { item, track, target: known };
+    if (known) return { target: known };
 
     const name = nameKey(track);
     const twins = findAll(name, item);
-    const bySourceKey = twins.filter(({ stored }) => stored?.sourceKey === name);
     const { durationSeconds } = track;
-    const same = sameVersion(bySourceKey, durationSeconds) ?? sameVersion(twins, durationSeconds);
+    const same = sameVersion(twins, name, durationSeconds);
     const twin = same ?? twins[0];
     const keepBoth = corrections.keepBoth.get(item) ?? !same;
-    if (twin && !keepBoth) return { item, track, target: twin, twin };
+    if (twin && !keepBoth) return { target: twin, twin };
 
     const target = { id: idFor(item, name), durationSeconds };
     index(target, [name]);
     if (item.id !== undefined) exported.add(target);
-    return { item, track, target, twin };
+    return { target, twin };
   }
 
-  const live = liveTracks(library).map((stored) => ({
-    id: stored.id,
-    stored,
-    durationSeconds: stored.durationSeconds,
-  }));
-  for (const keysOf of KEYS_BY_STRENGTH) {
-    await forEachPaced(
-      live,
-      () => pace(0),
-      (target) => index(target, keysOf(target.stored)),
-    );
-  }
+  await forEachPaced(liveTracks(library), stage(pace, 0, 0), (stored) => {
+    const track = complete(stored);
+    const { id, location, durationSeconds, sourceKey, mergedKeys = [] } = track;
+    const target = { id, stored, durationSeconds };
+    const name = nameKey(track);
+    index(target, [id, location, name]);
+    // A track that was imported under a name comes before those that only bear it now.
+    for (const key of [sourceKey, ...mergedKeys]) {
+      if (key && key !== name) targets.set(key, [target, ...(targets.get(key) ?? [])]);
+    }
+  });
 
   await forEachPaced(items, pace, (item) => {
-    const track = corrections.edits.get(item) ?? item;
-    const row = link(item, track);
-    row.target.durationSeconds ??= track.durationSeconds;
-    index(row.target, [item.id, item.location]);
-    rows.set(item, row);
+    const unedited = item.id === undefined ? complete(item) : item;
+    const track = corrections.edits.get(item) ?? unedited;
+    const { target, twin } = link(item, track);
+    target.durationSeconds ??= track.durationSeconds;
+    index(target, [item.id, item.location]);
+    rows.set(item, { item, unedited, track, target, twin });
   });
 
   function idOf(place: TrackPlace): string {

@@ -70,7 +70,7 @@ function planRows(links: Links, choices: Choices, taken: Map<Target, PlannedTrac
       return { link, status: 'unticked', planned: undefined };
 
     const earlier = taken.get(target);
-    const planned = earlier ?? { target, item, rows: [track] };
+    const planned = earlier ?? { target, item: link.unedited, rows: [track] };
     if (earlier) earlier.rows.push(track);
     else taken.set(target, planned);
     if (target.stored) return { link, status: 'known', planned };

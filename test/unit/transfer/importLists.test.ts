@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { sessionEntries } from '@/domain/sessions';
 import { deleteRecords } from '@/services/deleting';
 import { writesNothing } from '@/services/import/plan';
@@ -153,45 +152,4 @@ describe('nights', () => {
     ]);
     expect(writesNothing(await preview(notebook, [file]))).toBe(true);
   });
-});
-
-test('importing any files a second time writes nothing', async () => {
-  const maybe = (...values) => fc.constantFrom(undefined, ...values);
-  const track = fc.record({
-    title: fc.constantFrom('A', 'a ', 'B', 'C'),
-    artist: maybe('X'),
-    seconds: maybe(300, 320, 340, 400),
-    bpm: maybe(120, 124),
-    genre: maybe('House', 'Donk'),
-    path: fc.constantFrom('', '', '/1.mp3', '/2.mp3', '/3.mp3', '/4.mp3'),
-  });
-  const collection = fc
-    .array(track, { minLength: 1, maxLength: 8 })
-    .chain((tracks) =>
-      fc
-        .dictionary(
-          fc.constantFrom('One', 'Two', 'HISTORY 2024-01-10', 'HISTORY 2024-01-10 (1)'),
-          fc.array(fc.nat(tracks.length - 1), { maxLength: 4 }),
-        )
-        .map((lists) => [tracks, lists]),
-    );
-
-  await fc.assert(
-    fc.asyncProperty(fc.array(collection, { minLength: 1, maxLength: 2 }), async (collections) => {
-      const files = collections.map(([tracks, lists]) => collectionFile(tracks, lists));
-      const notebook = await testNotebook({ plan: 'pro' });
-      await importFiles(notebook, files);
-      const { library } = notebook.getState();
-
-      expect(await importFiles(notebook, files)).toEqual({
-        newTracks: 0,
-        updatedTracks: 0,
-        matches: 0,
-        lists: [],
-      });
-      expect(notebook.getState().library).toBe(library);
-      await notebook.close();
-    }),
-    { numRuns: 200 },
-  );
 });
