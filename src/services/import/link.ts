@@ -99,7 +99,7 @@ export async function linkFiles(picked: readonly Contents[], context: LinkContex
     files: picked,
     corrections,
     tracks,
-    lists: linkLists(listsByFile, tracks, context),
+    lists: await linkLists(listsByFile, tracks, context),
     missing: findMissing(library, ownFiles, tracks),
   };
 }

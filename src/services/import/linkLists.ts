@@ -5,6 +5,8 @@ import type { Records } from '@/domain/records';
 import { foldName } from '@/domain/text';
 import { HOUR_MS, msBetween, type Timestamp } from '@/domain/time';
 import { LIST_ENTITIES, listedTrackIds, sameOrder, type ListEntity } from '@/domain/trackLists';
+import { forEachPaced } from '@/formats/pacer';
+import { stage } from '@/formats/stage';
 import type { ListItem } from './contents';
 import { nameKey, type LinkContext, type TrackLinks } from './linkTracks';
 
@@ -84,11 +86,11 @@ function distinct(files: readonly ListLink[][]): ListLink[] {
 }
 
 /** Finds what each file's lists are the same as: by id, then by `sourceKey`, then by content. */
-export function linkLists(
+export async function linkLists(
   files: readonly ListItem[][],
   tracks: TrackLinks,
-  { library, corrections }: LinkContext,
-): ListLink[] {
+  { library, corrections, pace }: LinkContext,
+): Promise<ListLink[]> {
   const stored = storedLists(library);
   const byId = groupBy(stored, ({ record }) => record.id);
   const byKey = groupBy(stored, ({ record }) => record.sourceKey);
@@ -112,7 +114,14 @@ export function linkLists(
     return (corrections.asHistory.get(item) ?? isNight) ? night : playlist;
   }
 
-  const links = distinct(files.map((lists) => lists.map(classify)));
+  const classified: ListLink[][] = [];
+  for (const items of files) {
+    const lists: ListLink[] = [];
+    await forEachPaced(items, stage(pace, 1, 1), (item) => lists.push(classify(item)));
+    classified.push(lists);
+  }
+
+  const links = distinct(classified);
   for (const link of links) [link.stored] = keyed(link);
 
   const claimed = new Set(links.map((link) => link.stored));

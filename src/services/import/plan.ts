@@ -85,8 +85,9 @@ export function planImport(links: Links, choices: Choices): ImportPlan {
   const tracks = Array.from(taken.values());
   for (const track of tracks) {
     const { stored } = track.target;
-    track.fill = stored && emptyFieldsFilled(library, stored, track.rows);
-    track.changed = stored && changedAnalysis(stored, track.rows);
+    if (!stored) continue;
+    track.fill = emptyFieldsFilled(library, stored, track.rows);
+    track.changed = changedAnalysis(stored, track.rows);
   }
 
   const absent = new Map<string, TrackLink>();
@@ -96,7 +97,8 @@ export function planImport(links: Links, choices: Choices): ImportPlan {
   }
 
   function planList(link: ListLink): PlannedList {
-    const leftOut = absent.size > 0 ? link.trackIds.flatMap((id) => absent.get(id) ?? []) : [];
+    const absentIds = absent.size > 0 ? link.trackIds.filter((id) => absent.has(id)) : [];
+    const leftOut = absentIds.map((id) => absent.get(id) as TrackLink);
     const shortened = link.entity === 'playlist' && leftOut.length > 0;
     const list = shortened
       ? { ...link, trackIds: link.trackIds.filter((id) => !absent.has(id)) }

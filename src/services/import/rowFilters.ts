@@ -13,6 +13,11 @@ export const ROW_FILTERS = {
 
 export type RowFilter = keyof typeof ROW_FILTERS;
 
+export function countRows(rows: readonly PlannedRow[], filter: RowFilter): number {
+  const passes: (row: PlannedRow) => boolean = ROW_FILTERS[filter];
+  return rows.reduce((count, row) => (passes(row) ? count + 1 : count), 0);
+}
+
 const folded = new WeakMap<TrackItem, string>();
 
 function searchText(track: TrackItem): string {
@@ -26,8 +31,9 @@ export function findRows(
   rows: readonly PlannedRow[],
   filter: RowFilter,
   query: string,
-): PlannedRow[] {
+): readonly PlannedRow[] {
   const words = foldForSearch(query).match(/\S+/g) ?? [];
+  if (filter === 'all' && words.length === 0) return rows;
   return rows
     .filter(ROW_FILTERS[filter])
     .filter(({ link }) => words.every((word) => searchText(link.track).includes(word)));

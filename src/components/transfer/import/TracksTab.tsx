@@ -2,7 +2,7 @@ import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'r
 import { Choice, Column, EmptyState, List, SearchField } from '@/components/ui';
 import { t } from '@/i18n';
 import type { TrackItem } from '@/services/import/contents';
-import { findRows, ROW_FILTERS, type RowFilter } from '@/services/import/rowFilters';
+import { countRows, findRows, ROW_FILTERS, type RowFilter } from '@/services/import/rowFilters';
 import { BulkTicks } from './BulkTicks';
 import { EditRowDialog } from './EditRowDialog';
 import { PreviewRow, usePreviewRowHeight } from './PreviewRow';
@@ -10,6 +10,12 @@ import type { Preview } from './usePreview';
 
 /** Up to this many rows are taken in at a glance, and need no search or filters. */
 const FEW_ROWS = 8;
+const PAGE_ROWS = 10_000;
+
+function usePlaces(length: number): number[] {
+  'use memo';
+  return Array.from({ length }, (_, at) => at);
+}
 
 interface TracksTabProps {
   preview: Preview;
@@ -21,12 +27,15 @@ export function TracksTab({ preview, header }: TracksTabProps): ReactNode {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<RowFilter>('all');
   const [editing, setEditing] = useState<TrackItem>();
+  const [reach, setReach] = useState(PAGE_ROWS);
   const rowHeight = usePreviewRowHeight();
   const shown = findRows(rows, filter, useDeferredValue(query));
   const edited = editing && links.tracks.rows.get(editing);
+  // The list lays out every row when its data changes, so it gets places, which a tick leaves alone.
+  const places = usePlaces(Math.min(shown.length, reach));
 
   const filters = (Object.keys(ROW_FILTERS) as RowFilter[])
-    .map((value) => ({ value, count: rows.filter(ROW_FILTERS[value]).length }))
+    .map((value) => ({ value, count: countRows(rows, value) }))
     .filter(
       ({ value, count }) =>
         value === 'all' || value === filter || (count > 0 && count < rows.length),
@@ -36,13 +45,14 @@ export function TracksTab({ preview, header }: TracksTabProps): ReactNode {
   return (
     <>
       <List
-        data={shown}
-        keyExtractor={(_, index) => String(index)}
+        data={places}
+        keyExtractor={String}
+        onEndReached={() => setReach(places.length + PAGE_ROWS)}
         estimatedItemSize={rowHeight}
         getFixedItemSize={() => rowHeight}
-        renderItem={({ item: row }) => (
-          <PreviewRow row={row} onEdit={setEditing} onTick={preview.tick} />
-        )}
+        renderItem={({ item: at }) =>
+          shown[at] && <PreviewRow row={shown[at]} onEdit={setEditing} onTick={preview.tick} />
+        }
         ListHeaderComponent={
           <>
             {header}
