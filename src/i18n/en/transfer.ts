@@ -93,6 +93,10 @@ export const transfer = {
     takeChanges: 'Take changed BPMs and keys',
     takeChangesHint_one: 'The file differs from your library for {{count, number}} track.',
     takeChangesHint_other: 'The file differs from your library for {{count, number}} tracks.',
+    takePaths: 'Take changed file paths',
+    takePathsHint_one: '{{count, number}} track is in another place. Tick this if you moved it.',
+    takePathsHint_other:
+      '{{count, number}} tracks are in another place. Tick this if you moved them.',
     takeMatches_one: 'Import {{count, number}} match',
     takeMatches_other: 'Import {{count, number}} matches',
     takeMatchesHint: 'A match needs both its tracks.',

@@ -15,6 +15,8 @@ export interface Choices {
   takeMatches: boolean;
   /** Lets the file's BPMs and keys replace those of known tracks. */
   takeChanges: boolean;
+  /** The same for file paths, which change when the music is moved. */
+  takePaths: boolean;
 }
 
 export const NO_CORRECTIONS: Corrections = {
@@ -28,4 +30,5 @@ export const DEFAULT_CHOICES: Choices = {
   ticks: new Map(),
   takeMatches: true,
   takeChanges: false,
+  takePaths: false,
 };

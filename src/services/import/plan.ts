@@ -9,6 +9,7 @@ import type { Target, TrackLink } from './linkTracks';
 import { listStatus, type ListStatus } from './planLists';
 import {
   changedAnalysis,
+  changedValue,
   emptyFieldsFilled,
   type Analysis,
   type TrackDetails,
@@ -25,6 +26,7 @@ export interface PlannedTrack {
   rows: [TrackItem, ...TrackItem[]];
   fill?: TrackDetails;
   changed?: Analysis;
+  movedTo?: string;
 }
 
 export interface PlannedRow {
@@ -48,6 +50,8 @@ export interface ImportPlan {
   lists: PlannedList[];
   /** Known tracks whose BPM or key differs in the file. */
   changedCount: number;
+  /** Known tracks that the file has under another path. */
+  movedCount: number;
   writes: {
     newTracks: PlannedTrack[];
     knownTracks: PlannedTrack[];
@@ -88,6 +92,7 @@ export function planImport(links: Links, choices: Choices): ImportPlan {
     if (!stored) continue;
     track.fill = emptyFieldsFilled(library, stored, track.rows);
     track.changed = changedAnalysis(stored, track.rows);
+    track.movedTo = changedValue(stored, track.rows, 'location');
   }
 
   const absent = new Map<string, TrackLink>();
@@ -117,13 +122,18 @@ export function planImport(links: Links, choices: Choices): ImportPlan {
   );
   const writes = {
     newTracks: tracks.filter(({ target }) => !target.stored),
-    knownTracks: tracks.filter(({ fill, changed }) => fill ?? (choices.takeChanges && changed)),
+    knownTracks: tracks.filter(
+      ({ fill, changed, movedTo }) =>
+        fill ?? ((choices.takeChanges && changed) || (choices.takePaths && movedTo)),
+    ),
     lists: lists.filter(({ ticked, status }) => ticked && status !== 'known'),
     deletedLists: missing.deletedLists.map(planList),
     matches,
   };
   const changedCount = tracks.filter(({ changed }) => changed).length;
-  return { links, choices, rows, lists, changedCount, writes, growth: growthBy(links, writes) };
+  const movedCount = tracks.filter(({ movedTo }) => movedTo).length;
+  const growth = growthBy(links, writes);
+  return { links, choices, rows, lists, changedCount, movedCount, writes, growth };
 }
 
 function growthBy({ library }: Links, writes: ImportPlan['writes']): ImportPlan['growth'] {

@@ -69,6 +69,7 @@ export async function storeTracks(edit: Edit, plan: ImportPlan, pace: Pacer): Pr
     edit.update('track', stored.id, {
       ...withGenre(track.fill ?? {}),
       ...(plan.choices.takeChanges && track.changed),
+      ...(plan.choices.takePaths && track.movedTo && { location: track.movedTo }),
       sourceKey:
         stored.sourceKey ?? (track.item.id === stored.id ? undefined : sourceKeyOf(track.item)),
     });

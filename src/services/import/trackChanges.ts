@@ -18,9 +18,6 @@ export function detailsFrom(rows: readonly TrackItem[], known: TrackDetails = {}
   return details;
 }
 
-const unlessEmpty = <T extends object>(fields: T): T | undefined =>
-  Object.keys(fields).length > 0 ? fields : undefined;
-
 export function emptyFieldsFilled(
   library: Library,
   stored: Track,
@@ -28,16 +25,23 @@ export function emptyFieldsFilled(
 ): TrackDetails | undefined {
   const details = detailsFrom(rows, stored);
   if (findGenre(library, stored.genreId)) delete details.genre;
-  return unlessEmpty(details);
+  return Object.keys(details).length > 0 ? details : undefined;
 }
 
-/** The BPM and key that the rows give, where the track has another and no row agrees with it. */
+/** The value that the rows give, where the track has another and no row agrees with it. */
+export function changedValue<Field extends keyof Analysis | 'location'>(
+  stored: Track,
+  rows: readonly Pick<Track, Field>[],
+  field: Field,
+): Track[Field] | undefined {
+  const ours = stored[field];
+  if (ours === undefined || rows.some((row) => row[field] === ours)) return undefined;
+  return rows.find((row) => row[field] !== undefined)?.[field];
+}
+
 export function changedAnalysis(stored: Track, rows: readonly TrackItem[]): Analysis | undefined {
-  const changed: Record<string, unknown> = {};
-  for (const field of ['bpm', 'camelotKey'] as const) {
-    if (stored[field] === undefined || rows.some((row) => row[field] === stored[field])) continue;
-    const value = rows.find((row) => row[field] !== undefined)?.[field];
-    if (value !== undefined) changed[field] = value;
-  }
-  return unlessEmpty(changed);
+  const bpm = changedValue(stored, rows, 'bpm');
+  const camelotKey = changedValue(stored, rows, 'camelotKey');
+  if (!bpm && !camelotKey) return undefined;
+  return { ...(bpm && { bpm }), ...(camelotKey && { camelotKey }) };
 }

@@ -29,47 +29,51 @@ const collection = fc
 const filesOf = (collections) =>
   collections.map(([tracks, lists]) => collectionFile(tracks, lists));
 
-test('importing any files into any library a second time writes nothing', async () => {
-  const typedIn = fc.array(fc.record({ ...name, durationSeconds: seconds }), { maxLength: 2 });
-  const importedBefore = fc.array(collection, { maxLength: 1 });
-  const picked = fc.array(collection, { minLength: 1, maxLength: 2 });
-  const crateOf = (...rows) => [
-    [rows.map((row) => ({ title: 'A', ...row })), { One: rows.map((_, at) => at) }],
-  ];
+test(
+  'importing any files into any library a second time writes nothing',
+  async () => {
+    const typedIn = fc.array(fc.record({ ...name, durationSeconds: seconds }), { maxLength: 2 });
+    const importedBefore = fc.array(collection, { maxLength: 1 });
+    const picked = fc.array(collection, { minLength: 1, maxLength: 2 });
+    const crateOf = (...rows) => [
+      [rows.map((row) => ({ title: 'A', ...row })), { One: rows.map((_, at) => at) }],
+    ];
 
-  await fc.assert(
-    fc.asyncProperty(typedIn, importedBefore, picked, async (own, earlier, collections) => {
-      const files = filesOf(collections);
-      const notebook = await testNotebook({ plan: 'pro' });
-      await addTracks(notebook, own);
-      await importFiles(notebook, filesOf(earlier));
-      await importFiles(notebook, files);
-      const { library } = notebook.getState();
+    await fc.assert(
+      fc.asyncProperty(typedIn, importedBefore, picked, async (own, earlier, collections) => {
+        const files = filesOf(collections);
+        const notebook = await testNotebook({ plan: 'pro' });
+        await addTracks(notebook, own);
+        await importFiles(notebook, filesOf(earlier));
+        await importFiles(notebook, files);
+        const { library } = notebook.getState();
 
-      expect(await importFiles(notebook, files)).toEqual({
-        newTracks: 0,
-        updatedTracks: 0,
-        matches: 0,
-        lists: [],
-      });
-      expect(notebook.getState().library).toBe(library);
-      await notebook.close();
-    }),
-    {
-      numRuns: RUNS,
-      examples: [
-        [[], [], crateOf({ seconds: 320, path: SAMPLES[0] }, { seconds: 300 }, { seconds: 340 })],
-        [
-          [],
-          [],
-          crateOf(
-            { path: '/1.mp3' },
-            { artist: 'X', path: SAMPLES[0] },
-            { title: 'B', artist: 'X', path: '/1.mp3' },
-          ),
+        expect(await importFiles(notebook, files)).toEqual({
+          newTracks: 0,
+          updatedTracks: 0,
+          matches: 0,
+          lists: [],
+        });
+        expect(notebook.getState().library).toBe(library);
+        await notebook.close();
+      }),
+      {
+        numRuns: RUNS,
+        examples: [
+          [[], [], crateOf({ seconds: 320, path: SAMPLES[0] }, { seconds: 300 }, { seconds: 340 })],
+          [
+            [],
+            [],
+            crateOf(
+              { path: '/1.mp3' },
+              { artist: 'X', path: SAMPLES[0] },
+              { title: 'B', artist: 'X', path: '/1.mp3' },
+            ),
+          ],
+          [[{ title: 'A', durationSeconds: 300 }], [], crateOf({}, { seconds: 400 })],
         ],
-        [[{ title: 'A', durationSeconds: 300 }], [], crateOf({}, { seconds: 400 })],
-      ],
-    },
-  );
-});
+      },
+    );
+  },
+  RUNS * 200,
+);

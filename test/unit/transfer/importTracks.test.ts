@@ -157,6 +157,32 @@ test('changed BPMs and keys are offered, and taken only when asked', async () =>
   expect(live(notebook, 'track')).toMatchObject([{ bpm: 125, camelotKey: '9A' }]);
 });
 
+test('the paths of music that was moved are offered, and taken only when asked', async () => {
+  const notebook = await testNotebook();
+  const at = (...paths) => [collectionFile(paths.map((path) => ({ ...amber, path })))];
+  await importFiles(notebook, at('/Music/amber.mp3'));
+
+  expect((await preview(notebook, at('/SSD/amber.mp3', '/Music/amber.mp3'))).movedCount).toBe(0);
+  const plan = await preview(notebook, at('/SSD/amber.mp3'));
+  expect([plan.movedCount, writesNothing(plan)]).toEqual([1, true]);
+
+  await importFiles(notebook, at('/SSD/amber.mp3'), () => ({ takePaths: true }));
+  expect(live(notebook, 'track')).toMatchObject([{ location: '/SSD/amber.mp3' }]);
+});
+
+test('a row finds the track that was imported under its name before one that bears it now', async () => {
+  const notebook = await testNotebook();
+  const [typed] = await addTracks(notebook, [{ title: 'Other' }]);
+  const file = collectionFile([amber], { Crate: [0] });
+  await importFiles(notebook, [collectionFile([{ ...amber, seconds: 300 }])]);
+  await rename(notebook, live(notebook, 'track')[1].id);
+  await notebook.write((edit) => edit.update('track', typed.id, amber));
+
+  await importFiles(notebook, [file]);
+
+  expect(listed(notebook, 'playlist')).toEqual(['Crate: Fixed']);
+});
+
 test('a factory sample stays out until it is ticked', async () => {
   const notebook = await testNotebook();
   const horn = { title: 'HORN', path: '/Music/rekordbox/Sampler/OSC/HORN.wav' };

@@ -21,7 +21,7 @@ interface SummaryProps {
 /** The counts, and everything that wants a decision before the import. */
 export function Summary({ preview, picked, tab, onOpenTab }: SummaryProps): ReactNode {
   const { plan, choose } = preview;
-  const { choices, changedCount } = plan;
+  const { choices, changedCount, movedCount } = plan;
   const { matches, deletedTracks, deletedLists } = plan.links.missing;
   const deleted = deletedTracks.length + deletedLists.length;
   const edited = plan.lists.filter(({ status, ticked }) => status === 'edited' && !ticked);
@@ -61,7 +61,7 @@ export function Summary({ preview, picked, tab, onOpenTab }: SummaryProps): Reac
           />
         </Notice>
       )}
-      {changedCount + matches.length > 0 && (
+      {changedCount + movedCount + matches.length > 0 && (
         <Group>
           {changedCount > 0 && (
             <CheckRow
@@ -69,6 +69,14 @@ export function Summary({ preview, picked, tab, onOpenTab }: SummaryProps): Reac
               subtitle={t('transfer.preview.takeChangesHint', { count: changedCount })}
               checked={choices.takeChanges}
               onChange={(takeChanges) => choose({ takeChanges })}
+            />
+          )}
+          {movedCount > 0 && (
+            <CheckRow
+              title={t('transfer.preview.takePaths')}
+              subtitle={t('transfer.preview.takePathsHint', { count: movedCount })}
+              checked={choices.takePaths}
+              onChange={(takePaths) => choose({ takePaths })}
             />
           )}
           {matches.length > 0 && (
