@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { List } from '@/components/ui';
+import { Divider, List } from '@/components/ui';
 import { byUrgency } from '@/services/import/pickedFiles';
 import { size } from '@/theme';
 import { FileRow } from './FileRow';
@@ -12,6 +12,8 @@ interface FilesTabProps {
   header: ReactElement | null;
 }
 
+const Separator = (): ReactNode => <Divider />;
+
 export function FilesTab({ picked, preview, header }: FilesTabProps): ReactNode {
   return (
     <List
@@ -19,6 +21,7 @@ export function FilesTab({ picked, preview, header }: FilesTabProps): ReactNode 
       keyExtractor={(_, index) => String(index)}
       estimatedItemSize={size.target}
       renderItem={({ item }) => <FileRow file={item} picked={picked} preview={preview} />}
+      ItemSeparatorComponent={Separator}
       ListHeaderComponent={header}
     />
   );
