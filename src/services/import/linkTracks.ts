@@ -9,6 +9,7 @@ import type { Corrections } from './choices';
 import type { TrackItem, TrackPlace } from './contents';
 import { isFreeId, isPlaceholder } from './restoring';
 import { createCompleter } from './samePath';
+import { changesTo, type TrackChanges } from './trackChanges';
 
 /** Tracks of one name whose lengths differ by more than this are taken for different versions. */
 const SAME_LENGTH_SECONDS = 30;
@@ -29,6 +30,8 @@ export interface TrackLink {
   target: Target;
   /** A track with the same title and artist. Both are kept when it is not the target. */
   twin?: Target;
+  /** What this row alone does to a known track, worked out once since every tick needs it. */
+  changes?: TrackChanges;
 }
 
 export interface TrackLinks {
@@ -153,7 +156,8 @@ export async function linkTracks(
     const { target, twin } = link(item, track);
     target.durationSeconds ??= track.durationSeconds;
     index(target, [item.id, item.location]);
-    rows.set(item, { item, unedited, track, target, twin });
+    const changes = target.stored && changesTo(library, target.stored, [track]);
+    rows.set(item, { item, unedited, track, target, twin, changes });
   });
 
   function idOf(place: TrackPlace): string {

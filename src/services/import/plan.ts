@@ -7,13 +7,7 @@ import type { Links } from './link';
 import type { ListLink } from './linkLists';
 import type { Target, TrackLink } from './linkTracks';
 import { listStatus, type ListStatus } from './planLists';
-import {
-  changedAnalysis,
-  changedValue,
-  emptyFieldsFilled,
-  type Analysis,
-  type TrackDetails,
-} from './trackChanges';
+import { changesTo, type TrackChanges } from './trackChanges';
 
 /** A `repeat` is the same track as a new row above it. */
 export type RowStatus = 'new' | 'known' | 'repeat' | 'unticked';
@@ -24,9 +18,7 @@ export interface PlannedTrack {
   /** The first row as the file has it, before any edit. */
   item: TrackItem;
   rows: [TrackItem, ...TrackItem[]];
-  fill?: TrackDetails;
-  changed?: Analysis;
-  movedTo?: string;
+  changes: TrackChanges | undefined;
 }
 
 export interface PlannedRow {
@@ -68,13 +60,13 @@ function planRows(links: Links, choices: Choices, taken: Map<Target, PlannedTrac
   const listed = new Set(chosenLists.flatMap(({ item }) => item.tracks));
 
   return Array.from(links.tracks.rows.values(), (link): PlannedRow => {
-    const { item, track, target } = link;
+    const { item, unedited, track, target, changes } = link;
     const wanted = (choices.everything || listed.has(item)) && !item.factorySample;
     if (!(choices.ticks.get(item) ?? wanted))
       return { link, status: 'unticked', planned: undefined };
 
     const earlier = taken.get(target);
-    const planned = earlier ?? { target, item: link.unedited, rows: [track] };
+    const planned = earlier ?? { target, item: unedited, rows: [track], changes };
     if (earlier) earlier.rows.push(track);
     else taken.set(target, planned);
     if (target.stored) return { link, status: 'known', planned };
@@ -89,10 +81,7 @@ export function planImport(links: Links, choices: Choices): ImportPlan {
   const tracks = Array.from(taken.values());
   for (const track of tracks) {
     const { stored } = track.target;
-    if (!stored) continue;
-    track.fill = emptyFieldsFilled(library, stored, track.rows);
-    track.changed = changedAnalysis(stored, track.rows);
-    track.movedTo = changedValue(stored, track.rows, 'location');
+    if (stored && track.rows.length > 1) track.changes = changesTo(library, stored, track.rows);
   }
 
   const absent = new Map<string, TrackLink>();
@@ -120,18 +109,19 @@ export function planImport(links: Links, choices: Choices): ImportPlan {
     (match) =>
       choices.takeMatches && !absent.has(match.fromTrackId) && !absent.has(match.toTrackId),
   );
+  const { takeChanges, takePaths } = choices;
   const writes = {
     newTracks: tracks.filter(({ target }) => !target.stored),
     knownTracks: tracks.filter(
-      ({ fill, changed, movedTo }) =>
-        fill ?? ((choices.takeChanges && changed) || (choices.takePaths && movedTo)),
+      ({ changes }) =>
+        changes?.fill ?? ((takeChanges && changes?.changed) || (takePaths && changes?.movedTo)),
     ),
     lists: lists.filter(({ ticked, status }) => ticked && status !== 'known'),
     deletedLists: missing.deletedLists.map(planList),
     matches,
   };
-  const changedCount = tracks.filter(({ changed }) => changed).length;
-  const movedCount = tracks.filter(({ movedTo }) => movedTo).length;
+  const changedCount = tracks.filter(({ changes }) => changes?.changed).length;
+  const movedCount = tracks.filter(({ changes }) => changes?.movedTo).length;
   const growth = growthBy(links, writes);
   return { links, choices, rows, lists, changedCount, movedCount, writes, growth };
 }

@@ -6,7 +6,7 @@ export const ROW_FILTERS = {
   all: () => true,
   new: ({ status }) => status === 'new',
   duplicate: ({ status, link }) => status === 'repeat' || link.twin !== undefined,
-  changed: ({ planned }) => planned?.changed !== undefined,
+  changed: ({ planned }) => planned?.changes?.changed !== undefined,
   adjusted: ({ link }) => !!link.track.adjusted?.length,
   unticked: ({ status }) => status === 'unticked',
 } satisfies Record<string, (row: PlannedRow) => boolean>;

@@ -66,10 +66,11 @@ export async function storeTracks(edit: Edit, plan: ImportPlan, pace: Pacer): Pr
   await forEachPaced([...plan.writes.newTracks, ...plan.writes.knownTracks], pace, (track) => {
     const { stored } = track.target;
     if (!stored) return createTrack(edit, track, withGenre);
+    const { fill = {}, changed, movedTo } = track.changes ?? {};
     edit.update('track', stored.id, {
-      ...withGenre(track.fill ?? {}),
-      ...(plan.choices.takeChanges && track.changed),
-      ...(plan.choices.takePaths && track.movedTo && { location: track.movedTo }),
+      ...withGenre(fill),
+      ...(plan.choices.takeChanges && changed),
+      ...(plan.choices.takePaths && movedTo && { location: movedTo }),
       sourceKey:
         stored.sourceKey ?? (track.item.id === stored.id ? undefined : sourceKeyOf(track.item)),
     });

@@ -4,8 +4,15 @@ import type { Track } from '@/domain/records';
 import { COLUMN_FIELDS, type ColumnField } from '@/formats/reading';
 import type { TrackItem } from './contents';
 
-export type TrackDetails = Partial<Pick<TrackItem, ColumnField>>;
-export type Analysis = Pick<Track, 'bpm' | 'camelotKey'>;
+type TrackDetails = Partial<Pick<TrackItem, ColumnField>>;
+type Analysis = Pick<Track, 'bpm' | 'camelotKey'>;
+
+/** What rows would add to a known track, and where they disagree with it. */
+export interface TrackChanges {
+  fill?: TrackDetails;
+  changed?: Analysis;
+  movedTo?: string;
+}
 
 /** For each detail that `known` lacks, the first value that one of the rows has. */
 export function detailsFrom(rows: readonly TrackItem[], known: TrackDetails = {}): TrackDetails {
@@ -18,7 +25,7 @@ export function detailsFrom(rows: readonly TrackItem[], known: TrackDetails = {}
   return details;
 }
 
-export function emptyFieldsFilled(
+function emptyFieldsFilled(
   library: Library,
   stored: Track,
   rows: readonly TrackItem[],
@@ -29,7 +36,7 @@ export function emptyFieldsFilled(
 }
 
 /** The value that the rows give, where the track has another and no row agrees with it. */
-export function changedValue<Field extends keyof Analysis | 'location'>(
+function changedValue<Field extends keyof Analysis | 'location'>(
   stored: Track,
   rows: readonly Pick<Track, Field>[],
   field: Field,
@@ -39,9 +46,21 @@ export function changedValue<Field extends keyof Analysis | 'location'>(
   return rows.find((row) => row[field] !== undefined)?.[field];
 }
 
-export function changedAnalysis(stored: Track, rows: readonly TrackItem[]): Analysis | undefined {
+function changedAnalysis(stored: Track, rows: readonly TrackItem[]): Analysis | undefined {
   const bpm = changedValue(stored, rows, 'bpm');
   const camelotKey = changedValue(stored, rows, 'camelotKey');
   if (!bpm && !camelotKey) return undefined;
   return { ...(bpm && { bpm }), ...(camelotKey && { camelotKey }) };
+}
+
+export function changesTo(
+  library: Library,
+  stored: Track,
+  rows: readonly TrackItem[],
+): TrackChanges {
+  return {
+    fill: emptyFieldsFilled(library, stored, rows),
+    changed: changedAnalysis(stored, rows),
+    movedTo: changedValue(stored, rows, 'location'),
+  };
 }

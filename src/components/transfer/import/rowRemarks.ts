@@ -14,8 +14,8 @@ export function flagOf({ status, link: { item, twin, target } }: PlannedRow): Fl
 /** "Yours has 124.0, 8A", where the file has another BPM or key. */
 export function describeChange({ planned }: PlannedRow): string | undefined {
   const stored = planned?.target.stored;
-  if (!planned?.changed || !stored) return undefined;
-  const { bpm, camelotKey } = planned.changed;
+  if (!planned?.changes?.changed || !stored) return undefined;
+  const { bpm, camelotKey } = planned.changes.changed;
   const values = [bpm && formatBpm(stored.bpm), camelotKey && stored.camelotKey];
   return t('transfer.rows.flag.changed', { values: values.filter(Boolean).join(', ') });
 }
