@@ -30,7 +30,9 @@ function emptyFieldsFilled(
   stored: Track,
   rows: readonly TrackItem[],
 ): TrackDetails | undefined {
-  const details = detailsFrom(rows, stored);
+  // The track's own file describes it better than another copy does.
+  const own = rows.filter(({ location }) => location && location === stored.location);
+  const details = detailsFrom([...own, ...rows], stored);
   if (findGenre(library, stored.genreId)) delete details.genre;
   return Object.keys(details).length > 0 ? details : undefined;
 }

@@ -60,6 +60,11 @@ test(
       {
         numRuns: RUNS,
         examples: [
+          [
+            [],
+            crateOf({ path: '/1.mp3' }),
+            crateOf({ seconds: 300 }, { seconds: 320, path: '/1.mp3' }, { seconds: 340 }),
+          ],
           [[], [], crateOf({ seconds: 320, path: SAMPLES[0] }, { seconds: 300 }, { seconds: 340 })],
           [
             [],
