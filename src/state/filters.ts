@@ -1,5 +1,3 @@
-import { router, useNavigation, usePathname } from 'expo-router';
-import type { NavigationProp } from 'expo-router/react-navigation';
 import type { TrackFilters } from '@/domain/search';
 import type { TrackSort } from '@/domain/trackOrder';
 import { createAccountStore } from './accountStore';
@@ -26,17 +24,3 @@ export const useFilters = createAccountStore<FilterState>((set) => ({
   changeFilters: (changes) => set(({ filters }) => ({ filters: { ...filters, ...changes } })),
   showOnly: (filters) => set({ text: '', filters }),
 }));
-
-/** Opens the Library, from any tab, on the tracks that pass the given filters. */
-export function useShowInLibrary(): (filters: TrackFilters) => void {
-  const tabs = useNavigation<NavigationProp<{ library: undefined }>>();
-  const onLibrary = usePathname() === '/library';
-  const showOnly = useFilters((state) => state.showOnly);
-  return (filters) => {
-    showOnly(filters);
-    if (onLibrary) return;
-    // A plain link would stack a second list on whatever the Library's tab has open.
-    tabs.navigate('library');
-    router.dismissTo('/library?segment=tracks');
-  };
-}

@@ -3,7 +3,7 @@ import { Bars } from '@/components/charts/Bars';
 import type { Spread } from '@/domain/insights/spread';
 import { ENERGY_RANGE } from '@/domain/records';
 import { t } from '@/i18n';
-import { useShowInLibrary } from '@/state/filters';
+import { useShowInLibrary } from '@/components/library/useShowInLibrary';
 import { ChartSection } from './ChartSection';
 import { formatCount, formatShortCount } from './figures';
 import { Hint } from './Hint';

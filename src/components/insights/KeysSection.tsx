@@ -4,7 +4,7 @@ import { CamelotWheel } from '@/components/wheel/CamelotWheel';
 import type { Spread } from '@/domain/insights/spread';
 import type { CamelotKey } from '@/domain/keys';
 import { t } from '@/i18n';
-import { useShowInLibrary } from '@/state/filters';
+import { useShowInLibrary } from '@/components/library/useShowInLibrary';
 import { ChartSection } from './ChartSection';
 import { formatCount } from './figures';
 import { Hint } from './Hint';

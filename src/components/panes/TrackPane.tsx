@@ -13,7 +13,7 @@ import { CamelotWheel } from '@/components/wheel/CamelotWheel';
 import { KeyButton } from '@/components/wheel/KeyButton';
 import { trackRef } from '@/domain/tracks';
 import { t } from '@/i18n';
-import { useShowInLibrary } from '@/state/filters';
+import { useShowInLibrary } from '@/components/library/useShowInLibrary';
 import { useLibrary } from '@/state/notebook';
 import { size, space, useFontScale } from '@/theme';
 import type { PaneProps } from './PaneScreen';

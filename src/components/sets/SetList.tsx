@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { attempt, Button, EmptyState, List, ListRow, Scroll } from '@/components/ui';
-import { useOpenTab } from '@/components/ui/useOpenTab';
+import { attempt, Button, EmptyState, List, ListRow, Scroll, useOpenTab } from '@/components/ui';
 import { placeSteps, savedSets, summarizeSet } from '@/domain/sets';
 import { t } from '@/i18n';
 import { deleteRecords } from '@/services/deleting';

@@ -1,6 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { attempt, Button, Dialog, MenuButton, PromptDialog, Text } from '@/components/ui';
-import { useOpenTab } from '@/components/ui/useOpenTab';
+import {
+  attempt,
+  Button,
+  Dialog,
+  MenuButton,
+  PromptDialog,
+  Text,
+  useOpenTab,
+} from '@/components/ui';
 import type { DjSet } from '@/domain/records';
 import { isEditOf } from '@/domain/setDraft';
 import { t } from '@/i18n';

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePlay } from '@/components/mix/usePlay';
-import { Button, Row } from '@/components/ui';
-import { useOpenTab } from '@/components/ui/useOpenTab';
+import { Button, Row, useOpenTab } from '@/components/ui';
 import type { Track } from '@/domain/records';
 import { t } from '@/i18n';
 import { space } from '@/theme';

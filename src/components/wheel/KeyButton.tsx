@@ -4,7 +4,7 @@ import { KeyBadge } from '@/components/music';
 import { Dialog, Text, Touchable } from '@/components/ui';
 import type { CamelotKey } from '@/domain/keys';
 import { t } from '@/i18n';
-import { useShowInLibrary } from '@/state/filters';
+import { useShowInLibrary } from '@/components/library/useShowInLibrary';
 import { radius, size } from '@/theme';
 import { CamelotWheel } from './CamelotWheel';
 

@@ -16,7 +16,6 @@ export const common = {
   export: 'Export',
   loading: 'Loading',
   more: 'More',
-  moreFor: 'More for {{name}}',
   name: 'Name',
   note: 'Note',
   remove: 'Remove',
