@@ -65,3 +65,11 @@ test('a tab keeps its place, and a second tap goes to its first screen', async (
   await app.tab('Library').click();
   await expect(page).toHaveURL('/library');
 });
+
+test('the keyboard cannot reach a tab that is out of view', async ({ app, page }) => {
+  await app.start({ records });
+  await app.tab('Settings').click();
+  const search = page.getByPlaceholder('Title, artist or genre');
+  await search.focus();
+  await expect(search).not.toBeFocused();
+});

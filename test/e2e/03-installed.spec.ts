@@ -72,6 +72,7 @@ test(
     await untilInstalled(page);
     await addTrack(app, 'Amber Static');
     await button('Play').click();
+    await expect(page).toHaveURL('/mix');
     await app.tab('Settings').click();
 
     const folder = serverOptions.webFolder as string;

@@ -1,5 +1,6 @@
 import { Stack, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Column } from '@/components/ui';
 import { AboveTabs } from './AboveTabs';
 import { TabFooter } from './TabFooter';
@@ -15,10 +16,15 @@ export function TabStack(): ReactNode {
   if (!visited) return null;
 
   return (
-    <Column fill aria-hidden={!focused}>
+    <Column fill aria-hidden={!focused} style={!focused && styles.covered}>
       <AboveTabs footer={<TabFooter />}>
         <Stack screenOptions={{ headerShown: false }} />
       </AboveTabs>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // A browser only draws one tab over another, and the Tab key would still reach the one beneath.
+  covered: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+});
