@@ -86,6 +86,7 @@ test(
 
     await page.getByTestId('live-bar').filter({ visible: true }).click();
     await button('End session').click();
+    await expect(page).toHaveURL(/\/mix\/session\//);
     await app.tab('Library').click();
     await expect(button('Update')).toBeVisible();
     await expect(newVersion).not.toBeAttached();
