@@ -30,12 +30,12 @@ const ICONS: Record<string, Icon> = {
 };
 
 // A set's spine in the shape of a b: solid where it is proven, and a guess to close the loop.
-const PROVEN = 'M312 232 V 604 A 208 208 0 1 0 700 500';
-const GUESSED = 'M700 500 A 208 208 0 0 0 312 604';
+const PROVEN = 'M312 232 V 604 A 208 208 0 1 0 624 424';
+const GUESSED = 'M624 424 A 208 208 0 0 0 312 604';
 const DOTS = [
   { x: 312, y: 232, color: keyColor('8A') },
   { x: 312, y: 604, color: keyColor('9A') },
-  { x: 700, y: 500, color: keyColor('11A') },
+  { x: 624, y: 424, color: keyColor('11A') },
 ];
 
 function draw({ size, scale, ground, ink }: Icon): string {
@@ -50,8 +50,8 @@ function draw({ size, scale, ground, ink }: Icon): string {
       <g transform="translate(512 512) scale(${scale}) translate(-506 -508)">
         <g mask="url(#gaps)" fill="none" stroke-width="60">
           <path d="${PROVEN}" stroke="${ink ?? dark.accent}"/>
-          <path d="${GUESSED}" stroke="${ink ?? dark.secondary}" stroke-width="44" stroke-linecap="round"
-            stroke-dasharray="44 76 44 999" stroke-dashoffset="-134"/>
+          <path d="${GUESSED}" stroke="${ink ?? dark.secondary}" stroke-width="48" stroke-linecap="round"
+            stroke-dasharray="0 68 0 999" stroke-dashoffset="-128"/>
         </g>
         ${dots(74, ink)}
       </g>
