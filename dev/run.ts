@@ -65,7 +65,8 @@ async function main(): Promise<void> {
       env: {
         ...process.env,
         EXPO_PUBLIC_API_URL: apiUrl,
-        EXPO_OFFLINE: '1',
+        // Expo Go on an iPhone opens only what a signed-in Expo serves, and offline nobody is.
+        ...(!lan && { EXPO_OFFLINE: '1' }),
         EXPO_NO_TELEMETRY: '1',
         // Otherwise Expo downloads its DevTools and announces itself on the local network.
         EXPO_UNSTABLE_HEADLESS: '1',
