@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { DeviceEventEmitter, Keyboard, StyleSheet } from 'react-native';
+import { DeviceEventEmitter, Keyboard, Platform, StyleSheet } from 'react-native';
 import { aTrack } from '../support/records';
 import { PHONE, renderApp } from './support';
 
@@ -33,6 +33,20 @@ async function typeNewTrack() {
 }
 
 afterEach(() => keyboard('Hide'));
+
+test('the editor ends at the keyboard, though an iPhone shows it in a lowered sheet', async () => {
+  await typeNewTrack();
+  const height = PHONE.height - (Platform.OS === 'ios' ? 57 : 0);
+  const nativeEvent = { layout: { x: 0, y: 0, width: PHONE.width, height } };
+  for (const { props } of viewsAround(screen.getByLabelText('Title'))) {
+    await act(async () => props.onLayout?.({ nativeEvent, persist: jest.fn() }));
+  }
+
+  await keyboard('Show');
+  expect(stylesAround(screen.getByLabelText('Title'))).toContainEqual(
+    expect.objectContaining({ paddingBottom: KEYBOARD.height }),
+  );
+});
 
 test('a dialog puts away the keyboard of the field beneath it', async () => {
   const dismiss = jest.spyOn(Keyboard, 'dismiss');

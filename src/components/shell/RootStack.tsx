@@ -1,12 +1,16 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { ToastHost } from '@/components/ui';
+import { PageSheet } from '@/components/ui/PageSheet';
 import { useNeedsWelcome } from '@/state/account';
 import { useStoreUpdates } from '@/state/billing';
 import { useDailyPurge } from '@/state/useDailyPurge';
 import { useSessionCopy } from '@/state/useSessionCopy';
 
 const MODALS = ['edit-track', 'import', 'paywall', 'sign-in'];
+
+const isPageSheet = (name: string): boolean => Platform.OS === 'ios' && MODALS.includes(name);
 
 /** The app, once a notebook is open. */
 export function RootStack(): ReactNode {
@@ -17,7 +21,12 @@ export function RootStack(): ReactNode {
 
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) =>
+          isPageSheet(route.name) ? <PageSheet>{children}</PageSheet> : children
+        }
+      >
         <Stack.Protected guard={!needsWelcome}>
           <Stack.Screen name="index" />
           <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
