@@ -9,19 +9,31 @@ export interface TextFile {
   text: string;
 }
 
-function sourceOf({ name, size, uri }: DocumentPickerAsset): FileSource {
-  const file = new File(uri);
+function readRange(file: File, offset: number, length: number): Uint8Array {
+  // Opened for each read, so that a thousand picked files do not hold a thousand handles.
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+function sourceOf(asset: DocumentPickerAsset): FileSource {
+  const file = new File(asset.uri);
+  const size = asset.size ?? file.size;
   return {
-    name,
-    size: size ?? file.size,
+    name: asset.name,
+    size,
+    // On Android the garbage collector may close a picked file's handle while it is in use. A large
+    // read would bring that on, so a whole file is read without one, and a range is tried twice.
     async read(offset, length) {
-      // Opened for each read, so that a thousand picked files do not hold a thousand handles.
-      const handle = file.open(FileMode.ReadOnly);
+      if (offset === 0 && length === size) return file.bytes();
       try {
-        handle.offset = offset;
-        return handle.readBytes(length);
-      } finally {
-        handle.close();
+        return readRange(file, offset, length);
+      } catch {
+        return readRange(file, offset, length);
       }
     },
   };
