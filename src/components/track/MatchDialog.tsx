@@ -6,7 +6,7 @@ import { DiscardDialog } from '@/components/editor/DiscardDialog';
 import { FormText } from '@/components/editor/FormText';
 import { editedOnly } from '@/components/editor/editedOnly';
 import { FitBadges, KeyBadge, PriorityPicker, TrackName } from '@/components/music';
-import { Button, Card, Dialog, Field, Icon, Row, useAction } from '@/components/ui';
+import { Button, Card, Dialog, Field, Icon, Row, useAction, useHeldPage } from '@/components/ui';
 import { fitBetween } from '@/domain/fit';
 import { findMatch } from '@/domain/matches';
 import { DEFAULT_PRIORITY, noteSchema, transitionSchema, type Track } from '@/domain/records';
@@ -37,6 +37,8 @@ export function MatchDialog({ from, to, onClose }: MatchEnds & { onClose(): void
   const { dirtyFields } = useFormState({ control });
   const { field: priority } = useController({ control, name: 'priority' });
   const pair = { fromTrackId: from.id, toTrackId: to.id };
+  const askToDiscard = (): void => setDiscarding(true);
+  useHeldPage(dirtyFields.note === true, askToDiscard);
 
   const save = handleSubmit(async (details) => {
     const write = (): Promise<unknown> =>
@@ -54,7 +56,7 @@ export function MatchDialog({ from, to, onClose }: MatchEnds & { onClose(): void
   return (
     <Dialog
       title={saved ? t('track.match.edit') : t('track.match.add')}
-      onClose={dirtyFields.note ? () => setDiscarding(true) : onClose}
+      onClose={dirtyFields.note ? askToDiscard : onClose}
       actions={
         <>
           {saved && <Button variant="danger" label={t('common.remove')} onPress={remove} />}

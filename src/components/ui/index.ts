@@ -41,3 +41,4 @@ export { TopBar } from './TopBar';
 export { Touchable } from './Touchable';
 export { attempt, useAction } from './useAction';
 export { useOpenTab } from './useOpenTab';
+export { useHeldPage } from './useHeldPage';
