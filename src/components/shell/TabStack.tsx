@@ -16,7 +16,8 @@ export function TabStack(): ReactNode {
   if (!visited) return null;
 
   return (
-    <Column fill aria-hidden={!focused} style={!focused && styles.covered}>
+    // Collapsed, this view would exist only while hidden, and each tab change would move the stack.
+    <Column fill collapsable={false} aria-hidden={!focused} style={!focused && styles.covered}>
       <AboveTabs footer={<TabFooter />}>
         <Stack screenOptions={{ headerShown: false }} />
       </AboveTabs>
