@@ -4,11 +4,11 @@ import { t } from '@/i18n';
 import { useAccount, useAccounts } from '@/state/account';
 import { useMustSignIn } from '@/state/sync';
 import { Column, Pill } from '../ui';
+import { useKeyboardShown } from '../ui/useKeyboardShown';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 import { FirstSync } from './FirstSync';
 import { Step } from './Step';
-import { useKeyboardShown } from './useKeyboardShown';
 
 interface SignInStepsProps {
   /** Shown above the steps. It makes way for the keyboard. */
