@@ -120,6 +120,17 @@ export async function linkTracks(
     return item.id === undefined ? found : found.filter((target) => !exported.has(target));
   }
 
+  let timedNames: Set<string> | undefined;
+  function isTimed(name: string): boolean {
+    timedNames ??= new Set(
+      items
+        .map(complete)
+        .filter((row) => row.durationSeconds)
+        .map(nameKey),
+    );
+    return timedNames.has(name);
+  }
+
   function link(item: TrackItem, track: TrackItem): Pick<TrackLink, 'target' | 'twin'> {
     const known = (item.id && findById(item.id)) || findAll(item.location, item)[0];
     if (known) return { target: known };
@@ -128,7 +139,9 @@ export async function linkTracks(
     const twins = findAll(name, item);
     const { durationSeconds } = track;
     const same = sameVersion(twins, name, durationSeconds);
-    const twin = same ?? twins[0];
+    // Having no length will not single a track out again if another row is about to give it one.
+    const fleeting = durationSeconds === undefined && same !== twins[0] && isTimed(name);
+    const twin = same && !fleeting ? same : twins[0];
     const keepBoth = corrections.keepBoth.get(item) ?? !same;
     if (twin && !keepBoth) return { target: twin, twin };
 

@@ -62,6 +62,15 @@ test(
         examples: [
           [
             [],
+            crateOf({ path: '/1.mp3' }, { artist: 'X' }),
+            crateOf(
+              { artist: 'X' },
+              { artist: 'X', seconds: 400, path: '/1.mp3' },
+              { artist: 'X', seconds: 300 },
+            ),
+          ],
+          [
+            [],
             crateOf({ path: '/1.mp3' }),
             crateOf({ seconds: 300 }, { seconds: 320, path: '/1.mp3' }, { seconds: 340 }),
           ],
