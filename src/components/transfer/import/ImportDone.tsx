@@ -14,7 +14,7 @@ interface ImportDoneProps {
 /** Closes Import, and leaves the Library beneath the screen that it opens. */
 function leaveFor(href: Href | undefined): void {
   router.dismissTo('/library');
-  if (href) router.push(href);
+  if (href) router.push(href, { withAnchor: true });
 }
 
 export function ImportDone({ result, onAgain }: ImportDoneProps): ReactNode {
