@@ -1,7 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, Column, Divider, EmptyState, Scroll, Text, useAction } from '@/components/ui';
-import { useOpenTab } from '@/components/ui/useOpenTab';
+import {
+  Button,
+  Column,
+  Divider,
+  EmptyState,
+  Scroll,
+  Text,
+  useAction,
+  useOpenTab,
+} from '@/components/ui';
 import { t } from '@/i18n';
 import { formatTime, joinFacts } from '@/i18n/format';
 import { endSession, startSession } from '@/services/sessions';

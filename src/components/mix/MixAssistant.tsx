@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
-import { useKeyboardShown } from '@/components/account/useKeyboardShown';
+import { useKeyboardShown } from '@/components/ui/useKeyboardShown';
 import { TrackRow } from '@/components/music';
 import { Column, Divider, Header, Pill, Row, SearchField } from '@/components/ui';
 import { playTimes } from '@/domain/plays';

@@ -11,8 +11,9 @@ import { usePlay } from './usePlay';
 import { useSaveMatch } from './useSaveMatch';
 
 const DISCOVERED_AT_FIRST = 20;
-// About one row. Whatever is drawn beyond the screen is drawn again at every Play.
-const DRAWN_AHEAD = 80;
+// Whatever is drawn beyond the screen is drawn again at every Play.
+const DRAWN_AHEAD = 40;
+const ROW_HEIGHT = 100;
 
 interface SuggestionListProps {
   moment: Moment;
@@ -78,10 +79,10 @@ export function SuggestionList({ moment, canSave, header }: SuggestionListProps)
     <List
       ref={list}
       data={suggestionItems(moment, found, { anyKey, unfolded: unfoldedFor === playingId })}
-      // By place, so that a Play redraws the rows in view and mounts few.
-      keyExtractor={(_, index) => String(index)}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
       ListHeaderComponent={header}
-      estimatedItemSize={56}
+      estimatedItemSize={ROW_HEIGHT}
       drawDistance={DRAWN_AHEAD}
       renderItem={renderItem}
       onScroll={({ nativeEvent }) => {

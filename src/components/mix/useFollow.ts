@@ -1,5 +1,4 @@
-import { attempt } from '@/components/ui';
-import { useOpenTab } from '@/components/ui/useOpenTab';
+import { attempt, useOpenTab } from '@/components/ui';
 import type { GuideSource } from '@/domain/following';
 import { follow } from '@/services/following';
 import { useNotebook } from '@/state/notebook';

@@ -12,8 +12,8 @@ import {
   Screen,
   Text,
   TopBar,
+  useOpenTab,
 } from '@/components/ui';
-import { useOpenTab } from '@/components/ui/useOpenTab';
 import { FREE_LIMITS, usage } from '@/domain/limits';
 import { suggestedOpener } from '@/domain/planner/opener';
 import { pairKey, proposedMatches, type PlayedPair } from '@/domain/plays';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, Divider, EmptyState, List, ListRow, Scroll } from '@/components/ui';
-import { useOpenTab } from '@/components/ui/useOpenTab';
+import { Button, Divider, EmptyState, List, ListRow, Scroll, useOpenTab } from '@/components/ui';
 import { groupBy } from '@/domain/groupBy';
 import { hasProposals } from '@/domain/plays';
 import { sessionLogs } from '@/domain/sessions';
