@@ -6,7 +6,11 @@ import { t } from '@/i18n';
 
 export default function NotFound(): ReactNode {
   return (
-    <MessageScreen icon="compass-outline" title={t('shell.notFound.title')} body={t('shell.notFound.body')}>
+    <MessageScreen
+      icon="compass-outline"
+      title={t('shell.notFound.title')}
+      body={t('shell.notFound.body')}
+    >
       <Button label={t('shell.notFound.leave')} onPress={() => router.replace('/library')} />
     </MessageScreen>
   );

@@ -16,7 +16,8 @@ export interface XmlReader {
 const SLICE_LENGTH = 64 * 1024;
 
 // Programs copy control characters from tags into their XML. They leave its structure sound.
-const HARMLESS = /disallowed character\.|malformed character entity|declaration must be at the start/;
+const HARMLESS =
+  /disallowed character\.|malformed character entity|declaration must be at the start/;
 const MOST_FORGIVEN = 50_000;
 
 export async function readXml(
