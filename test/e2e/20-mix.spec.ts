@@ -35,7 +35,7 @@ test('acceptance 3: matches are listed by priority', async ({ app, page }) => {
   await app.expectAccessible();
 });
 
-test('only Play logs a track, once, and Undo takes it back', async ({ app, page }) => {
+test('only Play logs a track, and Undo takes it back', async ({ app, page }) => {
   const { button, rows, play, playing } = boothOn(page);
   const transition = [aMatch(amber, basement), aMatch(basement, amber)];
   await app.start({ records: { track, transition }, path: '/mix' });
@@ -48,6 +48,29 @@ test('only Play logs a track, once, and Undo takes it back', async ({ app, page 
 
   await button('Play Basement').click();
   await expect(rows('match')).toHaveText([/Amber.*played \d\d:\d\d/]);
+  await button('Undo last play').click();
+  await expect(playing).toHaveText('Amber');
+  await expect(rows('match')).not.toContainText('played');
+});
+
+test('a double tap on Play logs one play, however soon the list changes', async ({ app, page }) => {
+  const { button, rows, play, playing } = boothOn(page);
+  const transition = [aMatch(amber, basement), aMatch(basement, copper), aMatch(copper, daybreak)];
+  await page.clock.install();
+  await app.start({ records: { track, transition }, path: '/mix' });
+  await play('Amber');
+  await button('Play Basement').hover();
+  const spot = await button('Play Basement').boundingBox();
+  const tap = () => page.mouse.down().then(() => page.mouse.up());
+
+  // With time stopped, the taps are as close together on a slow machine as under a finger.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await tap();
+  await tap();
+  await expect.poll(() => button('Play Copper').boundingBox()).toEqual(spot);
+  await tap();
+  await page.clock.resume();
+
   await button('Undo last play').click();
   await expect(playing).toHaveText('Amber');
   await expect(rows('match')).not.toContainText('played');
