@@ -2,7 +2,13 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { Plan } from '@/domain/entitlement';
 import type { Library } from '@/domain/library';
-import { planOf, type Notebook, type NotebookState, type Slot } from '@/services/notebook';
+import {
+  parseSlot,
+  planOf,
+  type Notebook,
+  type NotebookState,
+  type Slot,
+} from '@/services/notebook';
 
 export const NotebookContext = createContext<Notebook | undefined>(undefined);
 
@@ -29,7 +35,7 @@ export function useFromLibrary<T>(select: (library: Library) => T): T {
 
 export function useSlot<T>(slot: Slot<T>): T | undefined {
   const stored = useNotebookState((state) => state.values[slot.key]);
-  return slot.schema.optional().safeParse(stored).data;
+  return parseSlot(slot, stored);
 }
 
 export function usePlan(): Plan {

@@ -17,7 +17,14 @@ export function AppTheme({ children }: { children: ReactNode }): ReactNode {
     void setBackgroundColorAsync(ground);
   }, [choice, ground]);
 
-  const colors = { primary: accent, background: ground, card: ground, text, border: line, notification: clash };
+  const colors = {
+    primary: accent,
+    background: ground,
+    card: ground,
+    text,
+    border: line,
+    notification: clash,
+  };
   return (
     <ThemeProvider value={{ ...(dark ? DarkTheme : DefaultTheme), colors }}>
       <StatusBar style={dark ? 'light' : 'dark'} />

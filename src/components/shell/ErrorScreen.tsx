@@ -6,7 +6,12 @@ import { MessageScreen } from './MessageScreen';
 
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
-    <MessageScreen icon="alert-circle-outline" title={t('shell.crashed.title')} body={t('shell.crashed.body')} cause={error}>
+    <MessageScreen
+      icon="alert-circle-outline"
+      title={t('shell.crashed.title')}
+      body={t('shell.crashed.body')}
+      cause={error}
+    >
       <Button label={t('shell.retry')} onPress={retry} />
     </MessageScreen>
   );

@@ -6,7 +6,11 @@ import { MessageScreen } from './MessageScreen';
 
 export function OtherTabScreen(): ReactNode {
   return (
-    <MessageScreen icon="browsers-outline" title={t('shell.otherTab.title')} body={t('shell.otherTab.body')}>
+    <MessageScreen
+      icon="browsers-outline"
+      title={t('shell.otherTab.title')}
+      body={t('shell.otherTab.body')}
+    >
       <Button label={t('shell.otherTab.useHere')} onPress={tabOwnership.takeOver} />
     </MessageScreen>
   );

@@ -36,7 +36,6 @@ export function TabBar(props: BottomTabBarProps & { rail: boolean }): ReactNode 
       <View role="tablist" style={rail ? styles.column : styles.row}>
         {TABS.map(({ name, icon }) => {
           const selected = name === current;
-          const color = selected ? 'accent' : 'faint';
           return (
             <Touchable
               key={name}
@@ -45,8 +44,16 @@ export function TabBar(props: BottomTabBarProps & { rail: boolean }): ReactNode 
               onPress={() => open(name)}
               style={[styles.tab, rail ? styles.railTab : styles.barTab]}
             >
-              <Icon name={selected ? icon : `${icon}-outline`} size={23} color={color} />
-              <Text variant="caption" color={color} style={[styles.label, { fontSize }]}>
+              <Icon
+                name={selected ? icon : `${icon}-outline`}
+                size={23}
+                color={selected ? 'accent' : 'faint'}
+              />
+              <Text
+                variant="caption"
+                color={selected ? 'accent' : 'faint'}
+                style={[styles.label, { fontSize, lineHeight: fontSize + space.xs }]}
+              >
                 {t(`shell.tabs.${name}`)}
               </Text>
             </Touchable>

@@ -30,11 +30,17 @@ export function Column(props: BoxProps): ReactNode {
 }
 
 export function Row({ wrap, style, ...rest }: BoxProps & { wrap?: boolean }): ReactNode {
-  return <Column align="center" style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
+  return (
+    <Column
+      style={[styles.row, !rest.align && styles.centred, wrap && styles.wrap, style]}
+      {...rest}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
+  centred: { alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
 });

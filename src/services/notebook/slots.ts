@@ -8,8 +8,12 @@ export interface Slot<T> {
   schema: z.ZodType<T>;
 }
 
+export function parseSlot<T>(slot: Slot<T>, stored: unknown): T | undefined {
+  return stored === undefined ? undefined : slot.schema.safeParse(stored).data;
+}
+
 export function readSlot<T>(values: LocalValues, slot: Slot<T>): T | undefined {
-  return slot.schema.optional().safeParse(values[slot.key]).data;
+  return parseSlot(slot, values[slot.key]);
 }
 
 export function slotValue<T>(slot: Slot<T>, value: T | undefined): LocalValues {
