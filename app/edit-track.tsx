@@ -19,7 +19,7 @@ export default function EditTrackRoute(): ReactNode {
     const detail = wide ? `/library?selected=${savedId}` : `/library/track/${savedId}`;
     if (opened) return goBack(detail);
     goBack();
-    router.navigate(detail, { withAnchor: true });
+    router.navigate(detail, { withAnchor: !wide });
   }
 
   if (opened && opened.state !== 'live') return <Redirect href={`/library/track/${id}`} />;
