@@ -31,6 +31,15 @@ test('a session runs from Start to End, and Back never ends it', async ({ app, p
   await expect(rows('live-bar')).toBeHidden();
 });
 
+test('a session with no tracks to play leads to adding some', async ({ app, page }) => {
+  const { button } = boothOn(page);
+  await app.start({ records: {}, path: '/mix/live' });
+  await button('Start session').click();
+  await button('Pick a track').click();
+  await button('Add a track').click();
+  await expect(page).toHaveURL('/edit-track');
+});
+
 test('a forgotten session is ended at its last track', async ({ app, page }) => {
   const { button, rows } = boothOn(page);
   const night = aNight(hoursAgo(12), [amber, [basement, 20]], { status: 'open' });

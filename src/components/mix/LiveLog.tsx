@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyBadge, RestoreTrack, Spine, TrackName, useTrackRowHeight, type SpineLine } from '@/components/music';
+import {
+  KeyBadge,
+  RestoreTrack,
+  Spine,
+  TrackName,
+  useTrackRowHeight,
+  type SpineLine,
+} from '@/components/music';
 import { Column, List, Row, RowFrame, Text, useOpenTrack } from '@/components/ui';
 import { entryLengthMs, type SessionLog } from '@/domain/sessions';
 import { placeSteps, type Arrival } from '@/domain/sets';

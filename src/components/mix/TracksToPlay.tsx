@@ -9,6 +9,7 @@ import type { Moment } from '@/domain/suggestions';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
 import { useLibrary } from '@/state/notebook';
+import { NothingToPlay } from './NothingToPlay';
 import { PlayButton } from './PlayButton';
 
 interface TracksToPlayProps {
@@ -50,11 +51,15 @@ export function TracksToPlay({ text, moment, onPlay }: TracksToPlayProps): React
       queryKey={text}
       renderTrack={renderTrack}
       empty={
-        <EmptyState
-          icon="search-outline"
-          title={t('mix.search.none')}
-          body={t('mix.search.noneBody')}
-        />
+        text.trim() === '' ? (
+          <NothingToPlay />
+        ) : (
+          <EmptyState
+            icon="search-outline"
+            title={t('mix.search.none')}
+            body={t('mix.search.noneBody')}
+          />
+        )
       }
     />
   );
