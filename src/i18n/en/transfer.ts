@@ -82,6 +82,7 @@ export const transfer = {
     known: 'known',
     skipped: 'skipped',
     skippedFor: 'Skipped: {{reasons}}.',
+    noneSkipped: 'Nothing is skipped.',
     repeats_one: '{{count, number}} repeat',
     repeats_other: '{{count, number}} repeats',
     samples_one: '{{count, number}} factory sample',

@@ -32,7 +32,7 @@ export function TrackCounts({ plan }: { plan: ImportPlan }): ReactNode {
     .map((reason) => t(`transfer.preview.${reason}`, { count: counts[reason] }))
     .join(', ');
   const notes = [
-    reasons && t('transfer.preview.skippedFor', { reasons }),
+    reasons ? t('transfer.preview.skippedFor', { reasons }) : t('transfer.preview.noneSkipped'),
     counts.adjusted > 0 && t('transfer.preview.adjusted', { count: counts.adjusted }),
   ].filter(Boolean);
 
@@ -47,7 +47,7 @@ export function TrackCounts({ plan }: { plan: ImportPlan }): ReactNode {
           />
         ))}
       </Row>
-      {notes.length > 0 && <Text color="secondary">{notes.join(' ')}</Text>}
+      <Text color="secondary">{notes.join(' ')}</Text>
     </Column>
   );
 }

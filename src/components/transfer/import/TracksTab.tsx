@@ -1,4 +1,5 @@
 import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { Choice, Column, EmptyState, List, SearchField } from '@/components/ui';
 import { t } from '@/i18n';
 import type { TrackItem } from '@/services/import/contents';
@@ -36,10 +37,7 @@ export function TracksTab({ preview, header }: TracksTabProps): ReactNode {
 
   const filters = (Object.keys(ROW_FILTERS) as RowFilter[])
     .map((value) => ({ value, count: countRows(rows, value) }))
-    .filter(
-      ({ value, count }) =>
-        value === 'all' || value === filter || (count > 0 && count < rows.length),
-    )
+    .filter(({ value, count }) => value === 'all' || value === filter || count > 0)
     .map(({ value, count }) => ({ value, label: t(`transfer.rows.filter.${value}`, { count }) }));
 
   return (
@@ -63,14 +61,15 @@ export function TracksTab({ preview, header }: TracksTabProps): ReactNode {
                   value={query}
                   onChangeText={setQuery}
                 />
-                {filters.length > 1 && (
+                {/* Always one line, so that a tick never moves the rows under the finger. */}
+                <ScrollView horizontal keyboardShouldPersistTaps="handled">
                   <Choice
                     label={t('transfer.rows.show')}
                     options={filters}
                     value={filter}
                     onChange={setFilter}
                   />
-                )}
+                </ScrollView>
                 <BulkTicks preview={preview} shown={shown} />
               </Column>
             )}
