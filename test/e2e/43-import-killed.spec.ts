@@ -31,8 +31,8 @@ async function whatWasStored(killed: Device) {
   return `${counts} ${lists}`;
 }
 
-const ALL = '0new6,000known0skipped Nothing new: your library has all of this.';
-const NOTHING = '6,000new0known0skipped With 1 playlist, 1 night';
+const ALL = '0new6,000known0skippedNothing is skipped. Nothing new: your library has all of this.';
+const NOTHING = '6,000new0known0skippedNothing is skipped. With 1 playlist, 1 night';
 
 test('a browser killed during an import keeps all of it or none', async ({ newDevice }) => {
   test.setTimeout((ROUNDS + 1) * test.info().timeout);
