@@ -6,17 +6,26 @@ import type { SqlConnection } from './connection';
 // Rows cross to SQLite as one JSON text per batch, which is ten times faster than row by row.
 const BATCH_SIZE = 5000;
 
+/** Each column of a run of rows, joined by commas. Past the last row, `last` is null. */
 interface StoredPage {
   last: number | null;
-  changes: string | null;
+  entities: string;
+  ops: string;
+  payloads: string;
+}
+
+function changesOn(page: StoredPage): Change[] {
+  const entities = page.entities.split(',');
+  const ops = page.ops.split(',');
+  const payloads = JSON.parse(`[${page.payloads}]`) as Change['payload'][];
+  return payloads.map((payload, at) => ({ entity: entities[at], op: ops[at], payload }) as Change);
 }
 
 export async function loadRecords(sql: SqlConnection): Promise<Change[]> {
   const readAfter = (row: number): Promise<StoredPage[]> =>
     sql.getAllAsync<StoredPage>(
-      `SELECT max(row) AS last,
-              group_concat(printf('{"entity":"%s","op":"%s","payload":%s}', entity, op, payload))
-                AS changes
+      `SELECT max(row) AS last, group_concat(entity) AS entities, group_concat(op) AS ops,
+              group_concat(payload) AS payloads
        FROM (SELECT * FROM records WHERE row > ? ORDER BY row LIMIT ?)`,
       [row, BATCH_SIZE],
     );
@@ -24,10 +33,13 @@ export async function loadRecords(sql: SqlConnection): Promise<Change[]> {
   const pages: Change[][] = [];
   let [page] = await readAfter(0);
   while (page?.last) {
-    // SQLite reads the next page on its own thread while this one is parsed.
-    const next = readAfter(page.last);
-    pages.push(JSON.parse(`[${page.changes}]`) as Change[]);
-    [page] = await next;
+    const read = page;
+    // SQLite reads the next page on its own thread while this one is parsed. A query takes a
+    // round trip to be prepared before it runs, so the parsing waits for one too.
+    [[page]] = await Promise.all([
+      readAfter(page.last),
+      sql.execAsync('SELECT 1').then(() => pages.push(changesOn(read))),
+    ]);
   }
   return pages.flat();
 }
