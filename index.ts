@@ -1,8 +1,8 @@
 import '@expo/metro-runtime';
 import '@/platform/engine';
-import { HouseBanner } from '@/components/plan/HouseBanner';
 import { API_URL } from '@/platform/apiUrl';
 import { deviceBilling } from '@/platform/billing';
+import { HouseBanner } from '@/platform/screens';
 import { watchForUpdates } from '@/platform/updates';
 import { start } from '@/start';
 

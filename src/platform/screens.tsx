@@ -1,0 +1,1 @@
+export { HouseBanner, Routes } from '@/screens';

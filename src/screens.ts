@@ -1,0 +1,2 @@
+export { HouseBanner } from '@/components/plan/HouseBanner';
+export { Routes } from './Routes';
