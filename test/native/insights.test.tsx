@@ -10,7 +10,7 @@ async function press(name: string | RegExp) {
 
 it('offers an import while the library is empty', async () => {
   await renderApp({ path: '/insights' });
-  await press('Import tracks');
+  await press('Import files');
   expect(screen).toHavePathname('/import');
 });
 

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ImportOrAdd } from '@/components/library/ImportOrAdd';
 import {
   Button,
   Column,
@@ -33,12 +33,7 @@ function NoTracks(): ReactNode {
         title={t('build.noTracks.title')}
         body={t('build.noTracks.body')}
       >
-        <Button label={t('build.noTracks.import')} onPress={() => router.push('/import')} />
-        <Button
-          variant="tonal"
-          label={t('build.noTracks.add')}
-          onPress={() => router.push('/edit-track')}
-        />
+        <ImportOrAdd />
       </EmptyState>
     </Scroll>
   );

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Column, EmptyState, Header, Screen, Scroll } from '@/components/ui';
+import { ImportOrAdd } from '@/components/library/ImportOrAdd';
+import { Column, EmptyState, Header, Screen, Scroll } from '@/components/ui';
 import { librarySpread } from '@/domain/insights/spread';
 import { matchIndex } from '@/domain/matches';
 import { playCounts } from '@/domain/plays';
@@ -37,7 +37,7 @@ export function InsightsScreen(): ReactNode {
         <Header title={t('insights.title')} subtitle={tracks > 0 ? totals : undefined} />
         {tracks === 0 ? (
           <EmptyState icon="stats-chart" title={t('insights.empty')} body={t('insights.emptyBody')}>
-            <Button label={t('insights.import')} onPress={() => router.push('/import')} />
+            <ImportOrAdd />
           </EmptyState>
         ) : (
           <Column padX="lg" style={isWide && styles.columns}>

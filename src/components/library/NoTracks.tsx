@@ -1,18 +1,13 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, EmptyState, Scroll } from '@/components/ui';
+import { EmptyState, Scroll } from '@/components/ui';
 import { t } from '@/i18n';
+import { ImportOrAdd } from './ImportOrAdd';
 
 export function NoTracks(): ReactNode {
   return (
     <Scroll>
       <EmptyState icon="disc-outline" title={t('library.empty')} body={t('library.emptyBody')}>
-        <Button label={t('library.import')} onPress={() => router.push('/import')} />
-        <Button
-          variant="tonal"
-          label={t('library.addByHand')}
-          onPress={() => router.push('/edit-track')}
-        />
+        <ImportOrAdd />
       </EmptyState>
     </Scroll>
   );

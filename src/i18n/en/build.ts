@@ -4,8 +4,6 @@ export const build = {
   noTracks: {
     title: 'Nothing to build from yet',
     body: 'Add or import a few tracks, and Blendline chains them into a set.',
-    import: 'Import tracks',
-    add: 'Add a track',
   },
   noSet: {
     title: 'Your set appears here',

@@ -2,7 +2,6 @@ export const insights = {
   title: 'Insights',
   empty: 'Nothing to chart yet',
   emptyBody: 'Add your tracks to see their keys, tempos and energy, and what you play most.',
-  import: 'Import tracks',
   number: '{{value, number}}',
   thousands: '{{value, number}}k',
   bar_one: '{{name}}: {{count, number}} track',

@@ -39,8 +39,6 @@ export const mix = {
   pick: {
     title: 'Pick a track to play',
     noTracks: 'Add or import tracks first, then see here what mixes out of each.',
-    add: 'Add a track',
-    import: 'Import',
   },
   plan: {
     route: 'Route to {{name}}',
