@@ -56,7 +56,7 @@ export function Input(props: InputProps): ReactNode {
         {...(Platform.OS !== 'web' && phoneProps(props))}
         {...rest}
       />
-      {trailing}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
@@ -64,6 +64,7 @@ export function Input(props: InputProps): ReactNode {
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.control },
   leading: { paddingLeft: space.md },
+  trailing: { maxWidth: '62%' },
   input: {
     // No line height: on iOS it pushes a single line off centre.
     fontFamily: font.large.fontFamily,
