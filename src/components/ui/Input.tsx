@@ -9,6 +9,8 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+const IN_BROWSER = Platform.OS === 'web';
+
 function phoneProps({ autoFocus, inputMode, multiline }: InputProps): TextInputProps {
   return {
     // A screen that is being presented has no window yet, and only the native view can wait for it.
@@ -46,6 +48,9 @@ export function Input(props: InputProps): ReactNode {
         keyboardAppearance={scheme}
         onFocus={(event) => {
           setFocused(true);
+          // react-native-web selects on a timer, which would swallow a quick first letter.
+          if (IN_BROWSER && rest.selectTextOnFocus)
+            (event.target as unknown as HTMLInputElement).select();
           onFocus?.(event);
         }}
         onBlur={(event) => {
@@ -53,8 +58,9 @@ export function Input(props: InputProps): ReactNode {
           onBlur?.(event);
         }}
         style={[styles.input, rest.multiline && styles.multiline, { color: colors.text }, style]}
-        {...(Platform.OS !== 'web' && phoneProps(props))}
+        {...(!IN_BROWSER && phoneProps(props))}
         {...rest}
+        selectTextOnFocus={!IN_BROWSER && rest.selectTextOnFocus}
       />
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
